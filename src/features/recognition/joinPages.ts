@@ -1,0 +1,55 @@
+import type { TextRange } from '@/lib/TextRange';
+
+import type { PageAnalysis } from './analyzePage';
+import { getLineJoint, type LineJoint } from './joinLines';
+import { continuesSentence } from './sentenceEdges';
+
+export interface JoinedPages {
+  text: string;
+  /** Sorted and contiguous. A separator belongs to the segment before it. */
+  segments: (TextRange & { pageIndex: number })[];
+}
+
+interface PagePart {
+  text: string;
+  pageIndex: number;
+  isFootnote: boolean;
+}
+
+const PARAGRAPH_BREAK: LineJoint = { trimCount: 0, separator: '\n\n' };
+const NO_JOINT: LineJoint = { trimCount: 0, separator: '' };
+
+function listParts(pages: PageAnalysis[]): PagePart[] {
+  const mainParts = pages.map((page, pageIndex) => ({
+    // A page that holds nothing but a header or a number still has to be selectable.
+    text: pages.length === 1 || page.bodyText === '' ? page.text : page.mainText,
+    pageIndex,
+    isFootnote: false,
+  }));
+  const footnoteParts = pages.map((page, pageIndex) => ({
+    text: pages.length === 1 ? '' : page.footnoteText,
+    pageIndex,
+    isFootnote: true,
+  }));
+  return [...mainParts, ...footnoteParts].filter((part) => part.text !== '');
+}
+
+function getPartJoint(part: PagePart, next: PagePart | undefined): LineJoint {
+  if (next === undefined) return NO_JOINT;
+  const isContinued =
+    part.isFootnote === next.isFootnote && continuesSentence(part.text, next.text);
+  return isContinued ? getLineJoint(part.text, next.text) : PARAGRAPH_BREAK;
+}
+
+/** One page gives its whole text. Several give their main texts, and then their footnotes. */
+export function joinPages(pages: PageAnalysis[]): JoinedPages {
+  const parts = listParts(pages);
+  const joined: JoinedPages = { text: '', segments: [] };
+  parts.forEach((part, index) => {
+    const { trimCount, separator } = getPartJoint(part, parts[index + 1]);
+    const start = joined.text.length;
+    joined.text += part.text.slice(0, part.text.length - trimCount) + separator;
+    joined.segments.push({ start, end: joined.text.length, pageIndex: part.pageIndex });
+  });
+  return joined;
+}
