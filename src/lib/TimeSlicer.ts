@@ -1,0 +1,13 @@
+const SLICE_MILLISECONDS = 12;
+
+/** Splits a long task into slices, between which the interface renders and handles touches. */
+export class TimeSlicer {
+  private sliceStartTime = Date.now();
+
+  /** Waits for a timer, because promises and React Native's `setImmediate` are microtasks. */
+  async yieldIfDue(): Promise<void> {
+    if (Date.now() - this.sliceStartTime < SLICE_MILLISECONDS) return;
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    this.sliceStartTime = Date.now();
+  }
+}
