@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { replaceUnstorableCharacters } from '@/lib/replaceUnstorableCharacters';
+
 export const LIMITS = {
   titleLength: 200,
   authorLength: 200,
@@ -12,13 +14,16 @@ export const LIMITS = {
 /** The last millisecond of the year 9999, so that every timestamp has an ISO date. */
 const MAX_TIMESTAMP = 253_402_300_799_999;
 
-const idSchema = z.string().min(1).max(64);
+/** Printable ASCII, which JavaScript and SQLite sort alike. */
+const idSchema = z.string().regex(/^[ -~]{1,64}$/);
+const textSchema = z.string().overwrite(replaceUnstorableCharacters).trim();
 const timestampSchema = z.int().min(0).max(MAX_TIMESTAMP);
-const pageSchema = z.int().min(LIMITS.minPage).max(LIMITS.maxPage).nullable();
+
+export const pageSchema = z.int().min(LIMITS.minPage).max(LIMITS.maxPage);
 
 export const bookInputSchema = z.object({
-  title: z.string().trim().min(1).max(LIMITS.titleLength),
-  author: z.string().trim().max(LIMITS.authorLength),
+  title: textSchema.min(1).max(LIMITS.titleLength),
+  author: textSchema.max(LIMITS.authorLength),
 });
 
 export const bookSchema = z.object({
@@ -30,9 +35,9 @@ export const bookSchema = z.object({
 
 export const highlightEditSchema = z.object({
   bookId: idSchema,
-  text: z.string().trim().min(1).max(LIMITS.textLength),
-  note: z.string().trim().max(LIMITS.noteLength),
-  page: pageSchema,
+  text: textSchema.min(1).max(LIMITS.textLength),
+  note: textSchema.max(LIMITS.noteLength),
+  page: pageSchema.nullable(),
 });
 
 export const highlightInputSchema = highlightEditSchema.extend({
@@ -53,7 +58,7 @@ export const pageFieldSchema = z
   .transform((text) => text.replace(/[０-９]/g, (digit) => digit.normalize('NFKC')).trim())
   .pipe(z.string().regex(/^\d*$/))
   .transform((digits) => (digits === '' ? null : Number(digits)))
-  .pipe(pageSchema);
+  .pipe(pageSchema.nullable());
 
 export type BookInput = z.infer<typeof bookInputSchema>;
 export type Book = z.infer<typeof bookSchema>;
