@@ -1,0 +1,18 @@
+import { createRoot } from 'react-dom/client';
+import { TextInput } from 'react-native';
+
+import { App } from '@/App';
+
+import { createPreviewServices } from '../services/createPreviewServices';
+import { emitForegroundOnSettingsChange } from './emitForegroundOnSettingsChange';
+import { prepareStorage } from './prepareStorage';
+
+// BottomSheetTextInput calls this method on blur, and react-native-web has only its older name.
+Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+
+// A phone has its fonts before the first layout.
+await Promise.all([prepareStorage(), ...[...document.fonts].map((font) => font.load())]);
+emitForegroundOnSettingsChange();
+
+const services = await createPreviewServices();
+createRoot(document.getElementById('root') as HTMLElement).render(<App services={services} />);
