@@ -19,7 +19,7 @@ export default defineConfig({
   webServer: {
     // Vite takes the next free port if this one is in use.
     command: 'npm run dev -- --mode test --port 5273',
-    env: { NO_COLOR: '1' },
+    env: { FORCE_COLOR: '0', NO_COLOR: '1' },
     // Playwright stores the named group in the environment variable that sets `baseURL`.
     wait: { stdout: /Local:\s+(?<playwright_test_base_url>http:\/\/localhost:\d+)\// },
     timeout: 120_000,

@@ -15,7 +15,7 @@
       <p id="permission-question">Allow “QuoteROM” to use the camera?</p>
       <form method="dialog">
         <button value="denied">Don’t allow</button>
-        <button value="granted" autofocus>Allow</button>
+        <button value="granted">Allow</button>
       </form>
     </dialog>
     <script type="module" src="./app/main.tsx"></script>

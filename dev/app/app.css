@@ -129,6 +129,6 @@ body > [style*='safe-area-inset'] {
   }
 
   &[data-torch='true']::after {
-    opacity: 0.7;
+    opacity: 0.5;
   }
 }

@@ -32,9 +32,9 @@ export function PageChooser() {
     <section>
       <h2>In front of the camera</h2>
       <div className="pages">
-        <PageButton page="walden-90" label="Walden p. 90" />
-        <PageButton page="walden-91" label="Walden p. 91" />
-        <PageButton page="two-columns" label="Gibbon, 2 columns" />
+        <PageButton page="walden-90" label="Walden page&nbsp;90" />
+        <PageButton page="walden-91" label="Walden page&nbsp;91" />
+        <PageButton page="two-columns" label="Gibbon 2&nbsp;columns" />
         <PageButton page="blank-wall" label="Blank wall" />
         <PageButton page="file" label="Image file…" />
       </div>

@@ -27,7 +27,7 @@ const COLUMN_GAP = 56;
 const HEADER_BASELINE = 150;
 const BODY_TOP = 210;
 const FOOTNOTES_TOP = 1410;
-const FOOTNOTE_FONT_SIZE = 25;
+const FOOTNOTE_FONT_SIZE = 26;
 const LINE_HEIGHT_RATIO = 1.55;
 
 // The font is bundled, so lines break and are recognized alike on every machine.
@@ -56,7 +56,7 @@ function drawParagraphs(context: Context, paragraphs: string[], area: TextArea):
   for (const paragraph of paragraphs) {
     const lines = breakLines(context, paragraph.replace('\t', '\u2003'), area.width);
     for (const [index, line] of lines.entries()) {
-      const isParagraphEnd = index === lines.length - 1 && !/\p{L}$/u.test(line);
+      const isParagraphEnd = index === lines.length - 1 && !/[\p{L}-]$/u.test(line);
       const extraWidth = isParagraphEnd ? 0 : area.width - context.measureText(line).width;
       context.wordSpacing = `${extraWidth / Math.max(1, line.split(' ').length - 1)}px`;
       context.fillText(line, area.left, baseline);
@@ -69,11 +69,11 @@ function drawParagraphs(context: Context, paragraphs: string[], area: TextArea):
 function drawHeader(context: Context, { header, pageNumber }: PageLayout): void {
   const isLeftPage = pageNumber % 2 === 0;
   context.save();
-  context.font = '36px PageSerif';
+  context.font = '40px PageSerif';
+  context.letterSpacing = '3px';
   context.textAlign = isLeftPage ? 'left' : 'right';
   context.fillText(String(pageNumber), isLeftPage ? MARGIN : PAGE_WIDTH - MARGIN, HEADER_BASELINE);
   context.textAlign = 'center';
-  context.letterSpacing = '3px';
   context.fillText(header, PAGE_WIDTH / 2, HEADER_BASELINE);
   context.restore();
 }
