@@ -1,5 +1,4 @@
 const UNTRANSPILED_PACKAGES = [
-  '@formatjs',
   '@gorhom',
   '@react-native',
   '@react-native-community',
