@@ -1,8 +1,8 @@
 import type { TextRange } from '@/lib/TextRange';
 
 import type { PageAnalysis } from './analyzePage';
-import { getLineJoint, type LineJoint } from './joinLines';
-import { continuesSentence } from './sentenceEdges';
+import { getLineJoint, startsWithLowercase, type LineJoint } from './joinLines';
+import { continuesAcrossPages } from './sentenceEdges';
 
 export interface JoinedPages {
   text: string;
@@ -36,8 +36,10 @@ function listParts(pages: PageAnalysis[]): PagePart[] {
 
 function getPartJoint(part: PagePart, next: PagePart | undefined): LineJoint {
   if (next === undefined) return NO_JOINT;
-  const isContinued =
-    part.isFootnote === next.isFootnote && continuesSentence(part.text, next.text);
+  // Footnotes often lack a final period, so only a lowercase start shows that one continues.
+  const isContinued = next.isFootnote
+    ? part.isFootnote && startsWithLowercase(next.text)
+    : continuesAcrossPages(part.text, next.text);
   return isContinued ? getLineJoint(part.text, next.text) : PARAGRAPH_BREAK;
 }
 

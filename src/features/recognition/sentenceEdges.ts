@@ -1,14 +1,21 @@
-import { endsWithBrokenWord, startsWithLowercase } from './joinLines';
+import { startsWithLowercase } from './joinLines';
 
 /** A terminator, then any closing quotes, brackets and a footnote mark. */
 const SENTENCE_END = /[.!?…:。？！][\s"'“”‘’«»‹›)\]」』）*†‡\d⁰¹²³⁴-⁹]*$/;
 const ENDING_LENGTH = 8;
+const MAX_HEADING_LENGTH = 60;
 
 export function endsSentence(text: string): boolean {
   return SENTENCE_END.test(text.slice(-ENDING_LENGTH));
 }
 
-/** Whether the wording alone shows that `next` completes a sentence that `previous` leaves open. */
-export function continuesSentence(previous: string, next: string): boolean {
-  return endsWithBrokenWord(previous) || (startsWithLowercase(next) && !endsSentence(previous));
+function startsWithHeading(text: string): boolean {
+  const length = text.indexOf('\n');
+  return length !== -1 && length <= MAX_HEADING_LENGTH && !endsSentence(text.slice(0, length));
+}
+
+/** Whether the page text `next` completes a sentence that the page text `previous` leaves open. */
+export function continuesAcrossPages(previous: string, next: string): boolean {
+  if (previous === '' || next === '') return false;
+  return startsWithLowercase(next) || !(endsSentence(previous) || startsWithHeading(next));
 }

@@ -1,0 +1,64 @@
+import { endsWithBrokenWord, joinLines, startsWithLowercase } from '../joinLines';
+import { endsSentence } from '../sentenceEdges';
+import { MIN_INDENT, type ColumnRow } from './ColumnRow';
+
+// Distances between row centers, in line pitch.
+const MIN_PARAGRAPH_GAP = 1.3;
+/** Inside a block, where the wording does not show the end of a paragraph. */
+const MIN_HEADING_GAP = 1.6;
+
+const LIST_MARKER = /^(?:[•●▪◦*–—-]|\(?\d{1,3}[.)]|\(?[a-z]\))\s/;
+const SPEECH_OR_NOTE_START = /^[“"‘„«»—–\d*†‡([⁰¹²³⁴-⁹]/;
+const SPEECH_END = /[”"’»«“]$/;
+
+/** A block can hold several paragraphs. */
+function breaksInsideBlock(row: ColumnRow, next: ColumnRow, pitch: number, third?: ColumnRow) {
+  if (!row.isFull && LIST_MARKER.test(next.text)) return true;
+  if (startsWithLowercase(next.text)) return false;
+  const distance = (next.box.y - row.box.y) / pitch;
+  if (!endsSentence(row.text)) return distance > MIN_HEADING_GAP;
+  if (distance > MIN_PARAGRAPH_GAP || LIST_MARKER.test(next.text)) return true;
+
+  const opensSpeech = SPEECH_OR_NOTE_START.test(next.text) || SPEECH_END.test(row.text);
+  if (!row.isFull) return next.isIndented || row.isIndented || opensSpeech;
+  // After a full line, only a first-line indent counts. A hanging indent continues the entry.
+  const isOutdentedAfter =
+    third !== undefined && next.box.left - third.box.left > MIN_INDENT * pitch;
+  return next.isIndented && !row.isIndented && (opensSpeech || (next.isFull && isOutdentedAfter));
+}
+
+/** A paragraph can be cut into several blocks. */
+function breaksBetweenBlocks(row: ColumnRow, next: ColumnRow, pitch: number, third?: ColumnRow) {
+  if (next.box.y - row.box.y > MIN_PARAGRAPH_GAP * pitch) return true;
+  if (startsWithLowercase(next.text) && !endsSentence(row.text)) return LIST_MARKER.test(next.text);
+  if (!row.isFull || LIST_MARKER.test(next.text)) return true;
+  return endsSentence(row.text) && (next.isIndented || breaksInsideBlock(row, next, pitch, third));
+}
+
+function breaksBetweenColumns(row: ColumnRow, next: ColumnRow): boolean {
+  if (endsSentence(row.text) || LIST_MARKER.test(next.text)) return true;
+  return !startsWithLowercase(next.text) && (!row.isFull || next.isIndented);
+}
+
+function endsParagraph(row: ColumnRow, next: ColumnRow, pitch: number, third?: ColumnRow) {
+  if (endsWithBrokenWord(row.text) && startsWithLowercase(next.text)) return false;
+  if (next.box.y < row.box.y - pitch / 2) return breaksBetweenColumns(row, next);
+  return row.blockIndex === next.blockIndex
+    ? breaksInsideBlock(row, next, pitch, third)
+    : breaksBetweenBlocks(row, next, pitch, third);
+}
+
+/** The text of each paragraph. `rows` are in reading order, and may run through several columns. */
+export function buildParagraphs(rows: ColumnRow[], pitch: number): string[] {
+  const paragraphs: string[] = [];
+  let lines: string[] = [];
+  rows.forEach((row, index) => {
+    lines.push(row.text);
+    const next = rows[index + 1];
+    if (next === undefined || endsParagraph(row, next, pitch, rows[index + 2])) {
+      paragraphs.push(joinLines(lines));
+      lines = [];
+    }
+  });
+  return paragraphs;
+}
