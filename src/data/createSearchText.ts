@@ -2,7 +2,8 @@ import { normalizeSearchText } from '@/lib/normalizeSearchText';
 
 import type { Highlight } from './schemas';
 
-/** No search term contains whitespace, so none matches across the text and the note. */
+/** No search term contains whitespace, so the distinct words suffice, and are faster to scan. */
 export function createSearchText({ text, note }: Highlight): string {
-  return normalizeSearchText(`${text}\n${note}`);
+  const words = normalizeSearchText(`${text} ${note}`).match(/\S+/g);
+  return Array.from(new Set(words)).join(' ');
 }

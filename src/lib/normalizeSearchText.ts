@@ -1,3 +1,5 @@
+import { replaceUnstorableCharacters } from './replaceUnstorableCharacters';
+
 /** Applied to lowercase NFKD text: the equivalences that decomposition does not provide. */
 const REPLACEMENTS: Record<string, string> = {
   ß: 'ss',
@@ -33,7 +35,7 @@ const IGNORED = /[\u0300-\u036F\uFE00-\uFE0F\u00AD\u200B-\u200D\u2060]/g;
  * The search table stores this function's output: a change to it needs a migration.
  */
 export function normalizeSearchText(text: string): string {
-  return text
+  return replaceUnstorableCharacters(text)
     .normalize('NFKD')
     .toLowerCase()
     .replace(REPLACEABLE, (match) => REPLACEMENTS[match] ?? match)

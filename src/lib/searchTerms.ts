@@ -1,8 +1,7 @@
 import { normalizeSearchText } from './normalizeSearchText';
-import { replaceUnstorableCharacters } from './replaceUnstorableCharacters';
 import type { TextRange } from './TextRange';
 
-/** In code points. Keeps a pasted page within SQLite's limits on pattern and expression size. */
+/** In code points. Keeps a pasted page within SQLite's limit on expression depth. */
 const MAX_QUERY_LENGTH = 500;
 
 /** The smallest part of a text that normalizes independently of its neighbors. */
@@ -12,7 +11,7 @@ interface Cluster extends TextRange {
 
 /** Returns the distinct normalized words of `query`. */
 export function parseSearchTerms(query: string): string[] {
-  const characters = Array.from(normalizeSearchText(replaceUnstorableCharacters(query)).trim());
+  const characters = Array.from(normalizeSearchText(query).trim());
   const words = characters.slice(0, MAX_QUERY_LENGTH).join('').match(/\S+/g);
   return Array.from(new Set(words));
 }

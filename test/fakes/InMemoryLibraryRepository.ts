@@ -1,3 +1,9 @@
+import {
+  compareBooks,
+  compareHighlights,
+  compareNewestFirst,
+  compareOldestFirst,
+} from '@/data/compareRecords';
 import { createBookKey } from '@/data/createBookKey';
 import { createRecord } from '@/data/createRecord';
 import { createSearchText } from '@/data/createSearchText';
@@ -48,7 +54,7 @@ export class InMemoryLibraryRepository implements LibraryRepository {
     return Array.from(this.books.values(), ({ book, highlightIds }) => ({
       ...book,
       highlightCount: highlightIds.size,
-    })).sort((left, right) => right.updatedAt - left.updatedAt || compareAge(right, left));
+    })).sort(compareBooks);
   }
 
   async createBook(input: BookInput): Promise<Book> {
@@ -71,11 +77,11 @@ export class InMemoryLibraryRepository implements LibraryRepository {
   }
 
   async listHighlights(bookId: string): Promise<Highlight[]> {
-    return this.findByIds(this.books.get(bookId)?.highlightIds ?? []).sort(compareBookOrder);
+    return this.findByIds(this.books.get(bookId)?.highlightIds ?? []).sort(compareHighlights);
   }
 
   async listCaptureHighlights(captureIds: string[]): Promise<Highlight[]> {
-    return this.findByCaptures(captureIds).sort(compareAge);
+    return this.findByCaptures(captureIds).sort(compareOldestFirst);
   }
 
   async getHighlight(highlightId: string): Promise<Highlight | null> {
@@ -87,7 +93,7 @@ export class InMemoryLibraryRepository implements LibraryRepository {
     if (terms.length === 0) return { highlights: [], totalCount: 0 };
     const matches = Array.from(this.highlights.values())
       .filter(({ searchText }) => terms.every((term) => searchText.includes(term)))
-      .sort((left, right) => compareAge(right.highlight, left.highlight));
+      .sort((left, right) => compareNewestFirst(left.highlight, right.highlight));
     return {
       highlights: matches.slice(offset, offset + limit).map(({ highlight }) => ({ ...highlight })),
       totalCount: matches.length,
@@ -227,20 +233,4 @@ export class InMemoryLibraryRepository implements LibraryRepository {
       this.requireBook(updated.bookId).book.updatedAt = updatedAt;
     }
   }
-}
-
-/** Oldest first. */
-function compareAge(left: Book | Highlight, right: Book | Highlight): number {
-  return left.createdAt - right.createdAt || compareIds(left.id, right.id);
-}
-
-function compareBookOrder(left: Highlight, right: Highlight): number {
-  if (left.page === null && right.page === null) {
-    return right.createdAt - left.createdAt || compareIds(left.id, right.id);
-  }
-  return (left.page ?? Infinity) - (right.page ?? Infinity) || compareAge(left, right);
-}
-
-function compareIds(leftId: string, rightId: string): number {
-  return Number(leftId > rightId) - Number(leftId < rightId);
 }

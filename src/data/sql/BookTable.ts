@@ -1,11 +1,13 @@
 import { DuplicateBookError } from '@/lib/errors';
 import type { SqlConnection } from '@/services/SqlConnection';
 
+import { compareBooks } from '../compareRecords';
 import { createBookKey } from '../createBookKey';
 import type { BookSummary } from '../LibraryRepository';
 import { createBookNotFoundError } from '../notFoundErrors';
 import type { Book, BookInput } from '../schemas';
 import { insertRows } from './insertRows';
+import { selectRows } from './selectRows';
 
 const COLUMNS = ['id', 'title', 'author', 'createdAt', 'updatedAt'] as const;
 
@@ -13,12 +15,14 @@ const COLUMNS = ['id', 'title', 'author', 'createdAt', 'updatedAt'] as const;
 export class BookTable {
   constructor(private readonly connection: SqlConnection) {}
 
-  listSummaries(): Promise<BookSummary[]> {
-    return this.connection.execute(
-      `SELECT ${COLUMNS.join(', ')},
-         (SELECT count(*) FROM highlights WHERE bookId = books.id) AS highlightCount
-       FROM books ORDER BY updatedAt DESC, createdAt DESC, id DESC`,
+  async listSummaries(): Promise<BookSummary[]> {
+    const books = await selectRows<BookSummary>(
+      this.connection,
+      [...COLUMNS, 'highlightCount'],
+      `(SELECT *, (SELECT count(*) FROM highlights WHERE bookId = books.id) AS highlightCount
+        FROM books)`,
     );
+    return books.sort(compareBooks);
   }
 
   async assertExists(bookId: string): Promise<void> {

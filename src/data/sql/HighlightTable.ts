@@ -1,9 +1,11 @@
-import type { SqlConnection, SqlValue } from '@/services/SqlConnection';
+import type { SqlConnection } from '@/services/SqlConnection';
 
+import { compareHighlights, compareNewestFirst, compareOldestFirst } from '../compareRecords';
 import { createSearchText } from '../createSearchText';
 import { createHighlightNotFoundError } from '../notFoundErrors';
 import type { Highlight } from '../schemas';
 import { insertRows } from './insertRows';
+import { selectRows } from './selectRows';
 
 const COLUMNS = [
   'id',
@@ -21,28 +23,17 @@ const COLUMNS = [
 export class HighlightTable {
   constructor(private readonly connection: SqlConnection) {}
 
-  listByBook(bookId: string): Promise<Highlight[]> {
-    return this.selectHighlights(
-      `WHERE bookId = ?
-       ORDER BY page NULLS LAST, iif(page IS NULL, -createdAt, createdAt), id`,
-      [bookId],
-    );
+  async listByBook(bookId: string): Promise<Highlight[]> {
+    return (await this.selectHighlights('bookId', [bookId])).sort(compareHighlights);
   }
 
-  /** Oldest first. */
-  listByCaptures(captureIds: string[]): Promise<Highlight[]> {
-    return this.selectHighlights(
-      'WHERE captureId IN (SELECT value FROM json_each(?)) ORDER BY createdAt, id',
-      [JSON.stringify(captureIds)],
-    );
+  async listByCaptures(captureIds: string[]): Promise<Highlight[]> {
+    return (await this.selectHighlights('captureId', captureIds)).sort(compareOldestFirst);
   }
 
-  /** Newest first. Skips ids that do not exist. */
-  listByIds(highlightIds: string[]): Promise<Highlight[]> {
-    return this.selectHighlights(
-      'WHERE id IN (SELECT value FROM json_each(?)) ORDER BY createdAt DESC, id DESC',
-      [JSON.stringify(highlightIds)],
-    );
+  /** Skips ids that do not exist. */
+  async listByIds(highlightIds: string[]): Promise<Highlight[]> {
+    return (await this.selectHighlights('id', highlightIds)).sort(compareNewestFirst);
   }
 
   async requireHighlight(highlightId: string): Promise<Highlight> {
@@ -83,10 +74,12 @@ export class HighlightTable {
     await this.connection.execute('DELETE FROM highlights WHERE id = ?', [highlightId]);
   }
 
-  private selectHighlights(clauses: string, parameters: SqlValue[]): Promise<Highlight[]> {
-    return this.connection.execute(
-      `SELECT ${COLUMNS.join(', ')} FROM highlights ${clauses}`,
-      parameters,
+  private selectHighlights(column: keyof Highlight, values: string[]): Promise<Highlight[]> {
+    return selectRows<Highlight>(
+      this.connection,
+      COLUMNS,
+      `highlights WHERE ${column} IN (SELECT value FROM json_each(?))`,
+      [JSON.stringify(values)],
     );
   }
 }
