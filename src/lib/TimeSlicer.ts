@@ -1,4 +1,4 @@
-const SLICE_MILLISECONDS = 12;
+const SLICE_MILLISECONDS = 8;
 
 /** Splits a long task into slices, between which the interface renders and handles touches. */
 export class TimeSlicer {

@@ -15,5 +15,6 @@ export const backupSchema = z
     format: z.literal(BACKUP_FORMAT),
     version: z.int().min(1).max(BACKUP_VERSION),
   })
+  // Only widens the type: `pipe` would demand that the header already declares the records.
   .transform((backup): unknown => backup)
   .pipe(z.object({ books: z.array(bookSchema), highlights: z.array(highlightSchema) }));

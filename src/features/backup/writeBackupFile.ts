@@ -41,7 +41,7 @@ function formatRecordLines(records: object[]): string {
   return records.map((record) => `\n    ${JSON.stringify(record)}`).join(',');
 }
 
-/** Each record passes the schema that restore applies, which also drops fields outside the format. */
+/** Each record passes the schema that restore applies, which also drops unknown fields. */
 async function writeLibrary(
   repository: LibraryRepository,
   createdAt: Date,

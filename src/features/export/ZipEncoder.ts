@@ -21,8 +21,8 @@ function concatenateBytes(chunks: Uint8Array[]): Uint8Array {
  * Encodes an uncompressed ZIP archive with only one entry in memory at a time.
  *
  * jszip needs every entry before it starts, and its stream input works only in Node. Each entry is
- * therefore a pending promise, at which jszip's output stream waits until `encodeNextEntry` resolves
- * it.
+ * therefore a pending promise, at which jszip's output stream waits until `encodeNextEntry`
+ * resolves it.
  */
 export class ZipEncoder {
   private readonly contentResolvers: ((content: Uint8Array) => void)[] = [];
@@ -58,7 +58,7 @@ export class ZipEncoder {
    */
   async encodeNextEntry(content: Uint8Array): Promise<Uint8Array> {
     const resolveContent = this.contentResolvers.shift();
-    if (resolveContent === undefined) throw new Error('Every name in entryNames has its content.');
+    if (resolveContent === undefined) throw new Error('More entries than entryNames were encoded.');
 
     await new Promise<void>((resolve, reject) => {
       this.notifyOutput = resolve;

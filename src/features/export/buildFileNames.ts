@@ -20,7 +20,7 @@ function isWithinLimits(name: string): boolean {
   return name.length <= MAX_NAME_LENGTH && encoder.encode(name).length <= MAX_NAME_BYTE_COUNT;
 }
 
-/** Drops code points from the end of `stem` until it is within the limits together with `ending`. */
+/** Drops code points from the end of `stem` until `stem + ending` is within the limits. */
 function truncateStem(stem: string, ending: string): string {
   const codePoints = [...stem].slice(0, MAX_NAME_LENGTH);
   while (!isWithinLimits(codePoints.join('') + ending)) codePoints.pop();

@@ -39,10 +39,10 @@ const PRINTED_TEXT_RULES: InlineRules = {
   '#': /(?<![\p{L}\p{N}])#\S/uy,
 };
 
-/** The keys of the rules. One scan for them is several times faster than one pattern of all rules. */
+/** The keys of the rules. Scanning for them first means that no rule runs on letters. */
 const INLINE_CHARACTER = /[\\`*~$_<&([=%^{:#]/g;
 
-/** A heading, quote or bullet, or a line that is a rule, a heading's underline or a table's. */
+/** A heading, quote or bullet, or a thematic break, setext underline or table delimiter row. */
 const BLOCK_MARKER = /^(?:#{1,6}(?:\s|$)|>|[-+*](?:\s|$)|[-=:|][-=:|\s]*$)/;
 const ORDERED_LIST_MARKER = /^(\d{1,9})([.)])(?=\s|$)/;
 const HARD_BREAK = '  ';
