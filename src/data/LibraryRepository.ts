@@ -36,7 +36,8 @@ export type ProgressListener = (fraction: number) => void;
 
 /**
  * Every write validates its input, is one transaction, and rejects with `DiskFullError` when
- * storage is full. A write to a highlight also sets its book's `updatedAt`.
+ * storage is full. A write to a highlight also sets its book's `updatedAt`, except in a restore.
+ * Records with equal timestamps are ordered by id.
  */
 export interface LibraryRepository {
   /** Most recent activity first. */
@@ -45,6 +46,7 @@ export interface LibraryRepository {
   createBook(input: BookInput): Promise<Book>;
   /** Rejects with `DuplicateBookError` if another book has this title and author. */
   updateBook(bookId: string, input: BookInput): Promise<void>;
+  /** Also deletes the book's highlights. Does nothing if `bookId` no longer exists. */
   deleteBook(bookId: string): Promise<void>;
 
   /** Numbered highlights by page and then `createdAt`, followed by the others, newest first. */
@@ -52,7 +54,10 @@ export interface LibraryRepository {
   /** Oldest first. */
   listCaptureHighlights(captureIds: string[]): Promise<Highlight[]>;
   getHighlight(highlightId: string): Promise<Highlight | null>;
-  /** Finds highlights whose text or note contains every word of `query`, in any order. */
+  /**
+   * Finds highlights whose text and note together contain every word of `query`, in any order.
+   * A blank query finds nothing.
+   */
   searchHighlights(query: string, offset: number, limit: number): Promise<SearchPage>;
 
   /** Also gives `input.page` to the highlights of the same capture that have no page. */
