@@ -3,6 +3,7 @@ const HERMES_MESSAGE = 'Hermes lacks this built-in.';
 
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource', 'navigator'];
 const NETWORK_METHODS = ['downloadFile', 'uploadFiles', 'openURL', 'prefetch'];
+const REMOTE_URL = '/^(https?|wss?):/';
 const MISSING_GLOBALS = [
   'Buffer',
   'Iterator',
@@ -39,7 +40,11 @@ const runtimeRules = {
   ],
   'no-restricted-syntax': [
     'error',
+    // An image source or a file path that is a remote URL also makes a request.
+    { selector: `Literal[value=${REMOTE_URL}]`, message: NETWORK_MESSAGE },
+    { selector: `TemplateElement[value.raw=${REMOTE_URL}]`, message: NETWORK_MESSAGE },
     { selector: 'Literal[regex.flags=/v/]', message: HERMES_MESSAGE },
+    { selector: '[callee.name="RegExp"][arguments.1.value=/v/]', message: HERMES_MESSAGE },
     {
       selector:
         `MemberExpression[property.name=${ITERATOR_HELPERS}]` +
