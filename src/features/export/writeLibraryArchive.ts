@@ -25,6 +25,7 @@ export async function writeLibraryArchive(
   const totalCount = books.reduce((total, book) => total + book.highlightCount, 0);
 
   async function writeEntries(appendBytes: AppendBytes): Promise<void> {
+    await slicer.yieldIfDue();
     const fileNames = books.map((book) => book.fileName);
     const zip = new ZipEncoder(fileNames, options.exportedAt);
     const encoder = new TextEncoder();
