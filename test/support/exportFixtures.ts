@@ -6,6 +6,7 @@ import type { Book, Highlight } from '@/data/schemas';
 import { FakeExporter } from '../fakes/FakeExporter';
 import { FakeFileService } from '../fakes/FakeFileService';
 import { InMemoryLibraryRepository } from '../fakes/InMemoryLibraryRepository';
+import { buildHighlightInput } from '../unit/data/support/records';
 
 export const EXPORT_OPTIONS = {
   includeNotes: true,
@@ -21,18 +22,7 @@ export function buildBook(fields: Partial<Book> = {}): Book {
 }
 
 export function buildHighlight(fields: Partial<Highlight> = {}): Highlight {
-  return {
-    id: 'simplify',
-    bookId: 'walden',
-    kind: 'selection',
-    text: 'Simplify, simplify.',
-    note: '',
-    page: null,
-    captureId: null,
-    createdAt: 1,
-    updatedAt: 1,
-    ...fields,
-  };
+  return { id: 'simplify', ...buildHighlightInput(), createdAt: 1, updatedAt: 1, ...fields };
 }
 
 export async function createExportDependencies(snapshot: LibrarySnapshot) {
