@@ -1,6 +1,7 @@
 import type { RecognitionResult, RecognizedLine } from '@/services/TextRecognizer';
 
 import { endsWithBrokenWord, joinLines, startsWithLowercase } from './joinLines';
+import { joinSections, PARAGRAPH_BREAK, type Section } from './joinSections';
 import { buildParagraphs } from './layout/buildParagraphs';
 import { buildRows } from './layout/buildRows';
 import { describeColumnRows } from './layout/ColumnRow';
@@ -13,7 +14,6 @@ import { splitColumns } from './layout/splitColumns';
 import { splitSpread } from './layout/splitSpread';
 import type { PageMetrics, Row, TextLine } from './layout/TextLine';
 import { readBlockLines } from './readBlockLines';
-import { continuesAcrossPages } from './sentenceEdges';
 
 export interface PageAnalysis {
   /** Every recognized word in reading order, with a blank line between paragraphs. */
@@ -27,21 +27,13 @@ export interface PageAnalysis {
   footnoteText: string;
 }
 
-const PARAGRAPH_BREAK = '\n\n';
-
-function joinParagraphs(paragraphs: string[]): string {
-  return paragraphs.filter((paragraph) => paragraph !== '').join(PARAGRAPH_BREAK);
-}
-
-/** Joins the texts of the pages of a spread. */
-function joinPageTexts(texts: string[]): string {
-  const [left = '', right = ''] = texts;
-  return continuesAcrossPages(left, right) ? joinLines([left, right]) : joinParagraphs(texts);
-}
-
 function readColumns(columns: Row[][], metrics: PageMetrics): string {
   const rows = columns.flatMap((column) => describeColumnRows(column, metrics));
-  return joinParagraphs(buildParagraphs(rows, metrics.pitch));
+  return buildParagraphs(rows, metrics.pitch).join(PARAGRAPH_BREAK);
+}
+
+function createMarginSection({ text }: Row): Section {
+  return { role: 'margin', text };
 }
 
 function analyzePrintedPage(lines: TextLine[], metrics: PageMetrics) {
@@ -49,13 +41,13 @@ function analyzePrintedPage(lines: TextLine[], metrics: PageMetrics) {
   const { headerRows, bodyLines, footerRows, pageNumbers } = separateMargins(lines, metrics);
   const columns = splitColumns(bodyLines, pitch).map((column) => buildRows(column, pitch));
   const { mainColumns, footnoteColumns } = separateFootnotes(columns, metrics);
-  return {
-    header: joinParagraphs(headerRows.map(({ text }) => text)),
-    main: readColumns(mainColumns, metrics),
-    footnotes: readColumns(footnoteColumns, metrics),
-    footer: joinParagraphs(footerRows.map(({ text }) => text)),
-    pageNumbers,
-  };
+  const sections: Section[] = [
+    ...headerRows.map(createMarginSection),
+    { role: 'main', text: readColumns(mainColumns, metrics) },
+    { role: 'footnotes', text: readColumns(footnoteColumns, metrics) },
+    ...footerRows.map(createMarginSection),
+  ];
+  return { sections, pageNumbers };
 }
 
 /** Keeps the engine's order and blocks, except that a word broken across two blocks is mended. */
@@ -69,7 +61,7 @@ function analyzeWithoutGeometry(blocks: RecognizedLine[][]): PageAnalysis {
     if (previous && isContinued) previous.push(...lines);
     else paragraphs.push(lines);
   }
-  const text = joinParagraphs(paragraphs.map(joinLines));
+  const text = paragraphs.map(joinLines).join(PARAGRAPH_BREAK);
   return { text, bodyText: text, pageNumber: null, mainText: text, footnoteText: '' };
 }
 
@@ -83,21 +75,15 @@ export function analyzePage(result: RecognitionResult): PageAnalysis {
   const pages = splitSpread(pageLines, metrics).map((lines) => analyzePrintedPage(lines, metrics));
   const [pageNumber = null, ...otherNumbers] = new Set(pages.flatMap((page) => page.pageNumbers));
 
-  const mainText = joinPageTexts(pages.map((page) => page.main));
-  const footnoteText = joinParagraphs(pages.map((page) => page.footnotes));
-  const bodyText =
-    footnoteText === ''
-      ? mainText
-      : joinParagraphs(pages.flatMap((page) => [page.main, page.footnotes]));
-  const hasMargins = pages.some((page) => page.header !== '' || page.footer !== '');
-  const pageTexts = hasMargins
-    ? pages.flatMap((page) => [page.header, page.main, page.footnotes, page.footer])
-    : [bodyText];
+  const sections: Section[] = [
+    ...pages.flatMap((page) => page.sections),
+    { role: 'margin', text: noiseLines.map(({ text }) => text).join(' ') },
+  ];
   return {
-    text: joinParagraphs([...pageTexts, noiseLines.map(({ text }) => text).join(' ')]),
-    bodyText,
+    text: joinSections(sections).text,
+    bodyText: joinSections(sections.filter(({ role }) => role !== 'margin')).text,
     pageNumber: otherNumbers.length === 0 ? pageNumber : null,
-    mainText,
-    footnoteText,
+    mainText: joinSections(sections.filter(({ role }) => role === 'main')).text,
+    footnoteText: joinSections(sections.filter(({ role }) => role === 'footnotes')).text,
   };
 }

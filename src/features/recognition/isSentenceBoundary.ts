@@ -1,6 +1,7 @@
 import { startsWithLowercase } from './joinLines';
 import {
   AMBIGUOUS_ABBREVIATIONS,
+  INVERSION_WORDS,
   NUMBER_ABBREVIATIONS,
   ORDINAL_DETERMINERS,
   ORDINAL_NOUNS,
@@ -35,15 +36,23 @@ function getFirstWord(text: string): string {
   return text.slice(0, text.search(WORD_END));
 }
 
-function isPeriodBoundary(before: string, nextText: string): boolean {
+/** `said I.` and `so do I.` end with a pronoun, not an initial. */
+function precedesPronoun(word: string): boolean {
+  return SPEECH_VERBS.has(word) || INVERSION_WORDS.has(word);
+}
+
+function isPeriodBoundary({ before, suffix }: BoundaryCandidate, nextText: string): boolean {
   const words = before.split(WORD_SEPARATOR);
   const word = (words[words.length - 1] ?? '').replace(OPENING_PUNCTUATION, '');
   const previousWord = words[words.length - 2];
   const nextWord = getFirstWord(nextText);
+  const isBeforeNumber = DIGIT_START.test(suffix || nextWord);
 
+  if (isBeforeNumber && NUMBER_ABBREVIATIONS.has(word.toLowerCase())) return false;
+  if (suffix !== '') return true;
   if (PREFIX_ABBREVIATIONS.has(word)) return false;
   if (previousWord === undefined && LIST_LABEL.test(word)) return false;
-  if (DIGIT_START.test(nextWord) && NUMBER_ABBREVIATIONS.has(word.toLowerCase())) return false;
+  if (word === 'I' && precedesPronoun(previousWord ?? '')) return true;
   if (SENTENCE_STARTERS.has(nextWord)) return true;
   if (SHORT_NUMBER.test(word)) {
     const hasDeterminer = ORDINAL_DETERMINERS.has(previousWord?.toLowerCase() ?? '');
@@ -57,11 +66,12 @@ function startsWithSpeechTag(text: string): boolean {
   return SPEECH_VERBS.has(getFirstWord(verb).replace('.', ''));
 }
 
-export function isSentenceBoundary({ before, terminator, suffix, after }: BoundaryCandidate) {
+export function isSentenceBoundary(candidate: BoundaryCandidate): boolean {
+  const { before, terminator, suffix, after } = candidate;
   const nextText = after.replace(OPENING_PUNCTUATION, '');
   if (before === '' || startsWithLowercase(nextText) || CONTINUING_PUNCTUATION.test(after)) {
     return false;
   }
-  if (terminator === '.') return suffix !== '' || isPeriodBoundary(before, nextText);
+  if (terminator === '.') return isPeriodBoundary(candidate, nextText);
   return !(CLOSING_QUOTE.test(suffix) && nextText === after && startsWithSpeechTag(after));
 }

@@ -1,4 +1,5 @@
 import { startsWithLowercase } from './joinLines';
+import { PREFIX_ABBREVIATIONS } from './sentenceLexicon';
 
 /** A terminator, then any closing quotes, brackets and a footnote mark. */
 const SENTENCE_END = /[.!?…:。？！][\s"'“”‘’«»‹›)\]」』）*†‡\d⁰¹²³⁴-⁹]*$/;
@@ -6,7 +7,9 @@ const ENDING_LENGTH = 8;
 const MAX_HEADING_LENGTH = 60;
 
 export function endsSentence(text: string): boolean {
-  return SENTENCE_END.test(text.slice(-ENDING_LENGTH));
+  const ending = text.slice(-ENDING_LENGTH);
+  const stem = ending.slice(ending.lastIndexOf(' ') + 1, -1);
+  return SENTENCE_END.test(ending) && !(ending.endsWith('.') && PREFIX_ABBREVIATIONS.has(stem));
 }
 
 function startsWithHeading(text: string): boolean {
@@ -16,6 +19,5 @@ function startsWithHeading(text: string): boolean {
 
 /** Whether the page text `next` completes a sentence that the page text `previous` leaves open. */
 export function continuesAcrossPages(previous: string, next: string): boolean {
-  if (previous === '' || next === '') return false;
   return startsWithLowercase(next) || !(endsSentence(previous) || startsWithHeading(next));
 }

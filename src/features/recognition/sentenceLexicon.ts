@@ -26,7 +26,7 @@ export const AMBIGUOUS_ABBREVIATIONS = createWordSet(
 
 /** Abbreviations that do not end a sentence before a number. Compared in lowercase. */
 export const NUMBER_ABBREVIATIONS = createWordSet(
-  'pp no nos vol vols ch chap chaps sec sect fig figs art para pt bk op ca ff ll vv eq ref ibid',
+  'p pp s no nos vol vols ch chap chaps sec sect fig figs art para pt bk op ca ff ll vv eq ref ibid',
   'jan feb mar apr jun jul aug sep sept oct nov dec',
   'nr bd kap abb abs anm tab ebd pág págs pag pagg cap núm num blz hfst str ok rozdz sf',
 );
@@ -59,3 +59,6 @@ export const SPEECH_VERBS = createWordSet(
   'said says asked asks cried replied answered shouted whispered called exclaimed demanded',
   'inquired muttered murmured repeated yelled screamed added wondered snapped',
 );
+
+/** English words after which the pronoun `I` can end a sentence. */
+export const INVERSION_WORDS = createWordSet('am was do did have had can could will would than as');

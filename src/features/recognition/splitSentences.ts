@@ -10,7 +10,7 @@ const IDEOGRAPHIC_TERMINATORS = '。？！';
 const IDEOGRAPHIC_SUFFIX = /^[」』）〉》】”’)\]]*/;
 /** Closing quotes and brackets, French spaced guillemets, and footnote marks; then a space. */
 const SUFFIX =
-  /^(?:["'“”‘’«»‹›)\]*†‡⁰¹²³⁴-⁹]|[ \u00A0\u202F][»›](?=[\s.,;])|\[\d+\]|\(\d+\))*\d{0,3}(?=\s)/;
+  /^(?:["'“”‘’«»‹›)\]*†‡⁰¹²³⁴-⁹]|[ \u00A0\u202F][»›](?=[\s.,;]|$)|\[\d+\]|\(\d+\))*\d{0,3}(?=\s|$)/;
 const DECIMAL_NUMBER = /^\d\.\d$/;
 /** A year can carry a footnote mark, so `1914.12` is not read as a decimal number. */
 const YEAR_END = /(?:^|\s)(?:1\d|20)\d\d$/;

@@ -7,7 +7,7 @@ const ROW_TOLERANCE = 0.55;
 
 function createRow(lines: TextLine[]): Row {
   const widest = lines.reduce((best, line) => (line.box.width > best.box.width ? line : best));
-  if (lines.length === 1) return { ...widest, lines };
+
   lines.sort((first, second) => first.box.left - second.box.left);
   const { left, width } = getBoundingFrame(lines.map(({ box }) => box));
   return {

@@ -2,10 +2,13 @@ import { startsWithLowercase } from '../joinLines';
 import { endsSentence } from '../sentenceEdges';
 import { startsWithDivisionLabel } from './divisionLabel';
 import type { MarginRow } from './MarginRow';
+import { startsWithFootnoteMark } from './separateFootnotes';
 
 // In line pitch.
 const MIN_HEADER_SEPARATION = 1.35;
 const MIN_FOOTER_SEPARATION = 1.8;
+/** From here, even a full line is no part of the body: it is an imprint or a watermark. */
+const MIN_DETACHED_SEPARATION = 5;
 
 // Heights relative to a line of the body.
 const MAX_TYPE_SIZE = 1.1;
@@ -13,11 +16,12 @@ const MAX_INTERRUPTING_TYPE_SIZE = 1.4;
 const SMALL_TYPE_SIZE = 0.9;
 
 const ROMAN_PAGE_NUMBER = /^[-–—([ ]*(?=[ivxl])(?:xl|l?x{0,3})(?:ix|iv|v?i{0,3})[-–—)\] ]*$/;
+/** `l3`, `[631`, `B 2`: a misread page number or a printer's signature mark. */
+const DAMAGED_NUMBER = /^(?=.*\d).{0,5}[^.]$/;
 const WORD = /\p{L}{3}/u;
-const NOTE_START = /^[\d*†‡([⁰¹²³⁴-⁹]/;
 
 function isRunningHeader(row: MarginRow): boolean {
-  if (row.separation < MIN_HEADER_SEPARATION) return false;
+  if (row.separation < MIN_HEADER_SEPARATION || !row.isShort) return false;
   if (row.interruptsSentence) return row.typeSize <= MAX_INTERRUPTING_TYPE_SIZE;
   if (!row.isNearImageEdge || row.typeSize > MAX_TYPE_SIZE) return false;
   if (row.isSpaced) return true;
@@ -29,10 +33,10 @@ function isRunningHeader(row: MarginRow): boolean {
 
 function isRunningFooter(row: MarginRow): boolean {
   return (
-    row.separation >= MIN_FOOTER_SEPARATION &&
+    row.separation >= (row.isShort ? MIN_FOOTER_SEPARATION : MIN_DETACHED_SEPARATION) &&
     row.isNearImageEdge &&
     !endsSentence(row.text) &&
-    !NOTE_START.test(row.text) &&
+    !startsWithFootnoteMark(row.text) &&
     !startsWithDivisionLabel(row.text) &&
     (row.typeSize < SMALL_TYPE_SIZE || !(row.reachesLeftMargin || startsWithLowercase(row.text)))
   );
@@ -41,6 +45,10 @@ function isRunningFooter(row: MarginRow): boolean {
 /** Whether `row`, in which no page number was read, is a running header or footer. */
 export function isRunningTitle(row: MarginRow): boolean {
   if (ROMAN_PAGE_NUMBER.test(row.text)) return true;
-  if (!WORD.test(row.text) || !row.isShort) return false;
+  if (DAMAGED_NUMBER.test(row.text)) {
+    const isOutsideBody = row.edge === 'top' ? row.interruptsSentence : row.isNearImageEdge;
+    return isOutsideBody && row.separation >= MIN_HEADER_SEPARATION;
+  }
+  if (!WORD.test(row.text)) return false;
   return row.edge === 'top' ? isRunningHeader(row) : isRunningFooter(row);
 }

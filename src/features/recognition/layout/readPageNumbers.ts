@@ -16,26 +16,25 @@ const MAX_LIST_SEPARATION_RATIO = 1.25;
 const MAX_ORDINAL = 60;
 /** Below this, a number before a title more often numbers a section or a footnote. */
 const MIN_UNSPACED_NUMBER = 10;
-const FIRST_YEAR = 1000;
-const LAST_YEAR = 2100;
 
+// Three digits at most, because four are more often a year.
 const LONE_NUMBER =
-  /^(?:p(?:age|ágina|agina|\.)|seite)?([^\p{L}\d]*)([1-9]\d{0,3})([^\p{L}\d]*)$/iu;
+  /^(?:p(?:age|ágina|agina|\.)|seite)?([^\p{L}\d]*)([1-9]\d{0,2})([^\p{L}\d]*)$/iu;
 const DECORATION = /[-–—~•·([|]/;
-const LEADING_NUMBER = /^[([]?([1-9]\d{0,3})[)\]]? (.*\p{L}.*)$/u;
-const TRAILING_NUMBER = /^(.*\p{L}.*) [([]?([1-9]\d{0,3})[)\]]?$/u;
+const LEADING_NUMBER = /^[([]?([1-9]\d{0,2})[)\]]? (.*\p{L}.*)$/u;
+const TRAILING_NUMBER = /^(.*\p{L}.*) [([]?([1-9]\d{0,2})[)\]]?$/u;
 const TITLE_SEPARATOR = /^[|•·/]|[|•·/]$/;
 const NOTE_PUNCTUATION = /[.,;]/;
 
 function isLoneNumberPrinted(row: MarginRow, value: number, isDecorated: boolean): boolean {
   if (row.typeSize > MAX_TYPE_SIZE) return false;
+  // The last line of a paragraph can be a number too.
+  if (row.reachesLeftMargin && row.separation < MIN_SEPARATION) return false;
   const isAtMargin = row.reachesLeftMargin || row.reachesRightMargin;
   if (row.edge === 'bottom') {
-    // The last line of a paragraph can be a number too.
-    if (row.reachesLeftMargin && row.separation < MIN_SEPARATION) return false;
     return isAtMargin || row.isCentered || isDecorated || value > MAX_ORDINAL;
   }
-  if (row.reachesLeftMargin && row.separation < MIN_SEPARATION) return false;
+
   if (row.interruptsSentence || value > MAX_ORDINAL) return true;
   const isAboveTitle = row.innerSeparation > MIN_SEPARATION && row.isCentered && !isDecorated;
   return (
@@ -89,12 +88,15 @@ function isTitledNumberPrinted(row: MarginRow, number: TitledNumber): boolean {
   return row.interruptsSentence || (row.isNearImageEdge && value >= MIN_UNSPACED_NUMBER);
 }
 
-function readNumbers(row: MarginRow): number[] {
+/** The numbers in `row` that are placed as a printed page number is. */
+export function readPageNumbers(row: MarginRow): number[] {
   const [, prefix = '', digits, suffix = ''] = LONE_NUMBER.exec(row.text) ?? [];
   if (digits !== undefined) {
     const isDecorated = DECORATION.test(prefix);
     // `3.` numbers a section or a list item, and `§ 3` a paragraph.
     if (prefix.includes('§') || (suffix.startsWith('.') && !isDecorated)) return [];
+    // In `[631`, the closing bracket was read as a digit.
+    if (/[([]/.test(prefix) !== /[)\]]/.test(suffix)) return [];
     return isLoneNumberPrinted(row, Number(digits), isDecorated) ? [Number(digits)] : [];
   }
   const numbers = parseTitledNumbers(row.text).filter((number) =>
@@ -103,9 +105,4 @@ function readNumbers(row: MarginRow): number[] {
   // A header can hold the chapter's number on its inner side.
   const outerNumbers = numbers.filter(isOnOuterSide);
   return (outerNumbers.length > 0 ? outerNumbers : numbers).map(({ value }) => value);
-}
-
-/** The numbers in `row` that are placed as a printed page number is. */
-export function readPageNumbers(row: MarginRow): number[] {
-  return readNumbers(row).filter((value) => value < FIRST_YEAR || value > LAST_YEAR);
 }

@@ -11,7 +11,7 @@ const MIN_CUT_LINE_COUNT = 3;
 /** Distance beside the text, in line pitch, beyond which a speck is not a list label. */
 const MAX_LABEL_DISTANCE = 2;
 const MAX_SPECK_LENGTH = 2;
-const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+
 const DIGIT = /\d/;
 
 function selectFacingPage(linesBesideText: TextLine[]): TextLine[] {
@@ -38,7 +38,7 @@ export function separateNoise(lines: TextLine[], { pitch }: PageMetrics) {
     if (facingPage.has(line)) return true;
     if (line.text.length > MAX_SPECK_LENGTH || DIGIT.test(line.text)) return false;
     const distance = Math.max(textBox.left - line.box.right, line.box.left - textBox.right);
-    return distance > MAX_LABEL_DISTANCE * pitch || !LETTER_OR_DIGIT.test(line.text);
+    return distance > MAX_LABEL_DISTANCE * pitch;
   }
 
   return { pageLines: lines.filter((line) => !isNoise(line)), noiseLines: lines.filter(isNoise) };

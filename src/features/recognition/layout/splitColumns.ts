@@ -1,3 +1,5 @@
+import { compareBoxes } from '@/lib/geometry/Box';
+
 import { crossesGutter, findGutter, MIN_PAIR_COUNT, splitAtGutter } from './findGutter';
 import type { TextLine } from './TextLine';
 
@@ -51,7 +53,7 @@ function splitBands(lines: TextLine[], isCrossing: (line: TextLine) => boolean, 
 /** Where a heading that is too short to reach the gutter starts, or else `lines.length`. */
 function findTrailingHeading({ lines, spanningLine }: Band, gutterX: number, pitch: number) {
   const gapIndex = lines.findLastIndex(
-    ({ box }, index) => box.y - (lines[index - 1] ?? { box }).box.y > MIN_SECTION_GAP * pitch,
+    ({ box }, index) => box.y - (lines[index - 1]?.box.y ?? box.y) > MIN_SECTION_GAP * pitch,
   );
   const isHeading =
     spanningLine !== undefined &&
@@ -76,7 +78,10 @@ export function splitColumns(lines: TextLine[], pitch: number): TextLine[][] {
       columns.push(band.captions);
       fullWidthLines = band.lines.slice(headingIndex);
     } else {
-      fullWidthLines.push(...[...band.lines, ...band.captions].sort((a, b) => a.box.y - b.box.y));
+      const bandLines = [...band.lines, ...band.captions];
+      fullWidthLines.push(
+        ...bandLines.sort((first, second) => compareBoxes(first.box, second.box)),
+      );
     }
     if (band.spanningLine) fullWidthLines.push(band.spanningLine);
   }
