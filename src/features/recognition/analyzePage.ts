@@ -1,6 +1,7 @@
 import type { RecognitionResult, RecognizedLine } from '@/services/TextRecognizer';
 
-import { endsWithBrokenWord, joinLines, startsWithLowercase } from './joinLines';
+import { startsWithLowercase } from './characters';
+import { endsWithBrokenWord, joinLines } from './joinLines';
 import { joinSections, PARAGRAPH_BREAK, type Section } from './joinSections';
 import { buildParagraphs } from './layout/buildParagraphs';
 import { buildRows } from './layout/buildRows';

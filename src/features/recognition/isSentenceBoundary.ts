@@ -1,6 +1,7 @@
-import { startsWithLowercase } from './joinLines';
+import { containsLetter, startsWithLowercase } from './characters';
 import {
   AMBIGUOUS_ABBREVIATIONS,
+  DATE_ABBREVIATIONS,
   INVERSION_WORDS,
   NUMBER_ABBREVIATIONS,
   ORDINAL_DETERMINERS,
@@ -21,19 +22,25 @@ interface BoundaryCandidate {
 }
 
 const WORD_SEPARATOR = /[\s—–]+/;
-const OPENING_PUNCTUATION = /^[\s"'“”„‘’‚«»‹›([¿¡—–-]+/;
-const CONTINUING_PUNCTUATION = /^[.,;:!?…]/;
+const OPENING_PUNCTUATION = /^[\s,"'“”„‘’‚«»‹›([¿¡—–-]+/;
+/** `,,` is not a comma but the low opening quote of Dutch, German and Polish. */
+const CONTINUING_PUNCTUATION = /^(?:[.;:!?…]|,[^,])/;
 const WORD_END = /[\s,;:!?'’”)]|$/;
 const CLOSING_QUOTE = /["'”’]/;
 const DIGIT_START = /^\d/;
 const SHORT_NUMBER = /^\d{1,3}$/;
 const LIST_LABEL = /^(?:\d{1,3}(?:\.\d+)*|[IVX]+)$/;
 const ROMAN_NUMERAL = /^[IVX]+$/;
-/** `J`, `p`, `U.S`, `J.-P`, `Ph.D` */
-const INITIALS = /^(?:\p{L}{1,2}\.-?)*\p{L}$/u;
+/** The shape of `J`, `p`, `U.S`, `J.-P` and `Ph.D`. */
+const INITIALS = /^(?:\D{1,2}\.-?)*\D$/;
 
 function getFirstWord(text: string): string {
   return text.slice(0, text.search(WORD_END));
+}
+
+function isAmbiguousAbbreviation(word: string): boolean {
+  if (AMBIGUOUS_ABBREVIATIONS.has(word) || ROMAN_NUMERAL.test(word)) return true;
+  return INITIALS.test(word) && containsLetter(word) && !DATE_ABBREVIATIONS.has(word);
 }
 
 /** `said I.` and `so do I.` end with a pronoun, not an initial. */
@@ -58,7 +65,7 @@ function isPeriodBoundary({ before, suffix }: BoundaryCandidate, nextText: strin
     const hasDeterminer = ORDINAL_DETERMINERS.has(previousWord?.toLowerCase() ?? '');
     return !hasDeterminer && !ORDINAL_NOUNS.has(nextWord.replace('.', ''));
   }
-  return !(AMBIGUOUS_ABBREVIATIONS.has(word) || ROMAN_NUMERAL.test(word) || INITIALS.test(word));
+  return !isAmbiguousAbbreviation(word);
 }
 
 function startsWithSpeechTag(text: string): boolean {

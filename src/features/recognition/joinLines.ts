@@ -1,3 +1,5 @@
+import { containsLetter, startsWithLowercase } from './characters';
+
 /** How a line is attached to the line before it. */
 export interface LineJoint {
   /** UTF-16 code units to drop from the end of the earlier line. */
@@ -8,8 +10,6 @@ export interface LineJoint {
 const SOFT_HYPHEN = '\u00AD';
 const HYPHENS = `-\u2010${SOFT_HYPHEN}`;
 const DASHES = '–—';
-const LETTER = /[\p{L}\p{M}]/u;
-const LOWERCASE_START = /^\p{Ll}/u;
 /** German shortens a compound before these: `Geistes- und Sozialwissenschaften`. */
 const CONJUNCTION_START = /^(?:und|oder|bzw\.|sowie)(?:\s|\/|$)/;
 /** Han, kana, their punctuation, and the surrogates of the Han extensions. Hangul is spaced. */
@@ -20,13 +20,9 @@ const SPACE: LineJoint = { trimCount: 0, separator: ' ' };
 const NO_SPACE: LineJoint = { trimCount: 0, separator: '' };
 const DROP_HYPHEN: LineJoint = { trimCount: 1, separator: '' };
 
-export function startsWithLowercase(text: string): boolean {
-  return LOWERCASE_START.test(text);
-}
-
 /** Whether `text` ends with a hyphen that is attached to a letter. */
 export function endsWithBrokenWord(text: string): boolean {
-  return HYPHENS.includes(text.slice(-1)) && LETTER.test(text.slice(-2, -1));
+  return HYPHENS.includes(text.slice(-1)) && containsLetter(text.slice(-2, -1));
 }
 
 function getHyphenJoint(previous: string, next: string): LineJoint {

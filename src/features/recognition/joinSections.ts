@@ -1,6 +1,7 @@
 import type { TextRange } from '@/lib/TextRange';
 
-import { getLineJoint, startsWithLowercase, type LineJoint } from './joinLines';
+import { startsWithLowercase } from './characters';
+import { getLineJoint, type LineJoint } from './joinLines';
 import { continuesAcrossPages } from './sentenceEdges';
 
 /** A part of one printed page. `margin` is a header, a footer or noise. */

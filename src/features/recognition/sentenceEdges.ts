@@ -1,4 +1,4 @@
-import { startsWithLowercase } from './joinLines';
+import { startsWithLowercase } from './characters';
 import { PREFIX_ABBREVIATIONS } from './sentenceLexicon';
 
 /** A terminator, then any closing quotes, brackets and a footnote mark. */

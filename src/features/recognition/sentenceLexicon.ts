@@ -13,7 +13,7 @@ export const PREFIX_ABBREVIATIONS = createWordSet(
   'Sra Sres Srta Dra Dña Sto Sta Excmo Ilmo Lic Profa Exmo Exma',
   'Sig sig Sigg Dott dott Avv avv Ing ing Mons cfr Cfr',
   'dhr Dhr mevr Mevr mr dr drs prof bijv Bijv o.a d.w.z',
-  'mgr inż ks Ks św Św płk ul np Np tzw tzn tj m.in zob Zob',
+  'mgr inż ks Ks św Św płk ul np Np tzw tzn tj m.in zob Zob ws',
   'Doç Yrd Av Sn Hz bkz Bkz örn Örn',
 );
 
@@ -23,6 +23,9 @@ export const AMBIGUOUS_ABBREVIATIONS = createWordSet(
   'Hrsg hrsg Hg geb gest Chr Jh Mio Mrd Aufl',
   'av apr éd trad Ud Uds Vd Vds EE UU im gen red tys Cad Sok',
 );
+
+/** These look like initials, but follow a date and often end its sentence. */
+export const DATE_ABBREVIATIONS = createWordSet('r w n.e p.n.e a.C d.C');
 
 /** Abbreviations that do not end a sentence before a number. Compared in lowercase. */
 export const NUMBER_ABBREVIATIONS = createWordSet(
@@ -39,7 +42,8 @@ export const SENTENCE_STARTERS = createWordSet(
   'Le La Les Un Une Il Elle Ils Elles Je Nous Ce Cette Mais Et Dans Puis Son',
   'El Los Las Una Él Ella Pero En Su Se Este Esta Lo Gli Ma Non Questo Questa',
   'Os Um Uma Ele Ela Mas Em Não Het Een Hij Zij Ze Ik Maar Dat Dit Toen',
-  'To Ale Nie Jego Był Była Bu Bir Ama Ve Ancak Sonra',
+  'Al Después Tras Por Para Dopo Nel Nella Alla Após Depois Après Nach',
+  'W Po Na Jest To Ale Nie Jego Był Była Bu Bir Ama Ve Ancak Sonra',
 );
 
 /** German words after which a number with a period is an ordinal. Compared in lowercase. */

@@ -12,6 +12,7 @@ describe('joining the lines of a paragraph', () => {
     ['har-\nbour', 'harbour'],
     ['ver-\nändern', 'verändern'],
     ['mo-\nże', 'może'],
+    ['pre\u0301-\nparer', 'préparer'],
     ['har\u00AD\nbour', 'harbour'],
     ['har\u2010\nbour', 'harbour'],
     ['Anglo-\nSaxon', 'Anglo-Saxon'],

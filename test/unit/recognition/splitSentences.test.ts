@@ -46,7 +46,8 @@ test.each([
   ['« Il pleut. »', 'Elle sortit.', '« Attends ! »'],
   ['Llegó tarde.', '¿Por qué?', '¡Nadie lo sabe!'],
   ['Era tardi.', 'È partito.'],
-  ['Było to w 1920 r.', 'Ale on nie pamiętał.'],
+  ['Było to w 1920 r.', 'Nikt nie pamiętał.'],
+  ['Het regende.', ',,Kom binnen.”'],
   ['Yağmur yağdı.', 'İnsanlar kaçtı.'],
 ])('splits after %s', (...sentences) => {
   expect(listSentences(sentences.join(' '))).toEqual(sentences);

@@ -1,6 +1,6 @@
 import { convertFrameToBox, getBoundingFrame, type Box } from '@/lib/geometry/Box';
 
-import { startsWithLowercase } from '../joinLines';
+import { startsWithLowercase } from '../characters';
 import type { PageMetrics, Row } from './TextLine';
 
 export type PageEdge = 'top' | 'bottom';

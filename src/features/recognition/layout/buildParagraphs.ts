@@ -1,4 +1,5 @@
-import { endsWithBrokenWord, joinLines, startsWithLowercase } from '../joinLines';
+import { startsWithLowercase } from '../characters';
+import { endsWithBrokenWord, joinLines } from '../joinLines';
 import { endsSentence } from '../sentenceEdges';
 import { MIN_INDENT, type ColumnRow } from './ColumnRow';
 import { startsWithFootnoteMark } from './separateFootnotes';

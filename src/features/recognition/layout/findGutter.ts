@@ -1,4 +1,4 @@
-import { startsWithLowercase } from '../joinLines';
+import { startsWithLowercase } from '../characters';
 import type { TextLine } from './TextLine';
 
 interface Gutter {

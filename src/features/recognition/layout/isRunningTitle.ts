@@ -1,4 +1,4 @@
-import { startsWithLowercase } from '../joinLines';
+import { containsLetter, startsWithLowercase } from '../characters';
 import { endsSentence } from '../sentenceEdges';
 import { startsWithDivisionLabel } from './divisionLabel';
 import type { MarginRow } from './MarginRow';
@@ -18,7 +18,7 @@ const SMALL_TYPE_SIZE = 0.9;
 const ROMAN_PAGE_NUMBER = /^[-–—([ ]*(?=[ivxl])(?:xl|l?x{0,3})(?:ix|iv|v?i{0,3})[-–—)\] ]*$/;
 /** `l3`, `[631`, `B 2`: a misread page number or a printer's signature mark. */
 const DAMAGED_NUMBER = /^(?=.*\d).{0,5}[^.]$/;
-const WORD = /\p{L}{3}/u;
+const MIN_TITLE_LENGTH = 4;
 
 function isRunningHeader(row: MarginRow): boolean {
   if (row.separation < MIN_HEADER_SEPARATION || !row.isShort) return false;
@@ -49,6 +49,6 @@ export function isRunningTitle(row: MarginRow): boolean {
     const isOutsideBody = row.edge === 'top' ? row.interruptsSentence : row.isNearImageEdge;
     return isOutsideBody && row.separation >= MIN_HEADER_SEPARATION;
   }
-  if (!WORD.test(row.text)) return false;
+  if (row.text.length < MIN_TITLE_LENGTH || !containsLetter(row.text)) return false;
   return row.edge === 'top' ? isRunningHeader(row) : isRunningFooter(row);
 }

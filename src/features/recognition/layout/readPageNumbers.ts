@@ -1,9 +1,10 @@
+import { containsLetter } from '../characters';
 import { endsWithDivisionLabel } from './divisionLabel';
 import type { MarginRow } from './MarginRow';
 
 // In line pitch.
 const MIN_SEPARATION = 1.25;
-/** A chapter number stands further above its text than a page number does. */
+/** A centered chapter number stands further above its text than a page number does. */
 const MAX_HEADER_SEPARATION = 4;
 
 /** Height, relative to the body's, above which a row is a title. */
@@ -18,11 +19,12 @@ const MAX_ORDINAL = 60;
 const MIN_UNSPACED_NUMBER = 10;
 
 // Three digits at most, because four are more often a year.
-const LONE_NUMBER =
-  /^(?:p(?:age|ágina|agina|\.)|seite)?([^\p{L}\d]*)([1-9]\d{0,2})([^\p{L}\d]*)$/iu;
+const LONE_NUMBER = /^(?:p(?:age|ágina|agina|\.)|seite)?(\D*)([1-9]\d{0,2})(\D*)$/i;
 const DECORATION = /[-–—~•·([|]/;
-const LEADING_NUMBER = /^[([]?([1-9]\d{0,2})[)\]]? (.*\p{L}.*)$/u;
-const TRAILING_NUMBER = /^(.*\p{L}.*) [([]?([1-9]\d{0,2})[)\]]?$/u;
+const OPENING_BRACKET = /[([]/;
+const CLOSING_BRACKET = /[)\]]/;
+const LEADING_NUMBER = /^[([]?([1-9]\d{0,2})[)\]]? (.+)$/;
+const TRAILING_NUMBER = /^(.+) [([]?([1-9]\d{0,2})[)\]]?$/;
 const TITLE_SEPARATOR = /^[|•·/]|[|•·/]$/;
 const NOTE_PUNCTUATION = /[.,;]/;
 
@@ -40,7 +42,7 @@ function isLoneNumberPrinted(row: MarginRow, value: number, isDecorated: boolean
   return (
     row.isNearImageEdge &&
     row.typeSize <= MAX_DIGIT_SIZE &&
-    row.separation <= MAX_HEADER_SEPARATION &&
+    (isAtMargin || row.separation <= MAX_HEADER_SEPARATION) &&
     !isAboveTitle
   );
 }
@@ -60,7 +62,7 @@ function parseTitledNumbers(text: string): TitledNumber[] {
   if (trailingDigits) {
     numbers.push({ value: Number(trailingDigits), title: trailingTitle, side: 'right' });
   }
-  return numbers;
+  return numbers.filter(({ title }) => containsLetter(title));
 }
 
 /** Left-hand pages have even numbers, and a number is printed on the outer side. */
@@ -91,12 +93,12 @@ function isTitledNumberPrinted(row: MarginRow, number: TitledNumber): boolean {
 /** The numbers in `row` that are placed as a printed page number is. */
 export function readPageNumbers(row: MarginRow): number[] {
   const [, prefix = '', digits, suffix = ''] = LONE_NUMBER.exec(row.text) ?? [];
-  if (digits !== undefined) {
+  if (digits !== undefined && !containsLetter(prefix + suffix)) {
     const isDecorated = DECORATION.test(prefix);
     // `3.` numbers a section or a list item, and `§ 3` a paragraph.
     if (prefix.includes('§') || (suffix.startsWith('.') && !isDecorated)) return [];
     // In `[631`, the closing bracket was read as a digit.
-    if (/[([]/.test(prefix) !== /[)\]]/.test(suffix)) return [];
+    if (OPENING_BRACKET.test(prefix) !== CLOSING_BRACKET.test(suffix)) return [];
     return isLoneNumberPrinted(row, Number(digits), isDecorated) ? [Number(digits)] : [];
   }
   const numbers = parseTitledNumbers(row.text).filter((number) =>
