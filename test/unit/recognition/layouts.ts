@@ -6,7 +6,7 @@ import type {
 } from '@/services/TextRecognizer';
 
 export const PITCH = 30;
-export const TEXT_LEFT = 100;
+const TEXT_LEFT = 100;
 export const TEXT_WIDTH = 800;
 export const BODY_TOP = 160;
 
