@@ -1,4 +1,5 @@
 const UNTRANSPILED_PACKAGES = [
+  '@exodus',
   '@gorhom',
   '@react-native',
   '@react-native-community',

@@ -14,6 +14,7 @@ export const colors = {
   badgeText: '#C9B9F2',
   danger: '#F5A9AE',
   dangerSurface: '#3D2023',
+  noticeBorder: '#8A7A52',
   accentGlow: '#7DF29E59',
   nativeSelection: '#7DF29E59',
   cameraControl: '#0A110DE6',

@@ -1,0 +1,11 @@
+import en from './locales/en.json';
+
+export const resources = {
+  en: { translation: en },
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: typeof resources.en;
+  }
+}

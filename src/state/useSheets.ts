@@ -1,0 +1,6 @@
+import { useStores } from './stores';
+
+export function useSheets() {
+  const { openSheet, closeSheet } = useStores().sheetStore.getState();
+  return { openSheet, closeSheet };
+}
