@@ -1,0 +1,27 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme/layout';
+
+import { AppText } from '../AppText';
+import { SheetFrame, type SheetFrameProps } from './SheetFrame';
+
+/** A titled sheet that is as tall as its content. Open it with `useSheets`. */
+export function Sheet({ title, children, ...props }: SheetFrameProps & { title: string }) {
+  return (
+    <SheetFrame {...props}>
+      <BottomSheetScrollView enableFooterMarginAdjustment keyboardShouldPersistTaps="handled">
+        <View style={styles.content}>
+          <AppText preset="terminal" role="heading">
+            {title}
+          </AppText>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </SheetFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, gap: spacing.md },
+});

@@ -1,0 +1,115 @@
+import BottomSheet, { BottomSheetFooter, type BottomSheetFooterProps } from '@gorhom/bottom-sheet';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ReactNode,
+} from 'react';
+import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SHEET_ANIMATION_MS } from '@/state/sheetStore';
+import { colors } from '@/theme/colors';
+import { centeredColumn, radii, spacing } from '@/theme/layout';
+
+import { BottomBar } from '../BottomBar';
+import { SheetBackdrop } from './SheetBackdrop';
+import { useCurrentSheet } from './SheetContext';
+
+const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS };
+
+/** The library takes the footer as a component type, which must not change between renders. */
+const FooterContext = createContext<ReactNode>(null);
+
+function SheetFooter(props: BottomSheetFooterProps) {
+  return (
+    <BottomSheetFooter {...props}>
+      <BottomBar style={styles.footer}>{useContext(FooterContext)}</BottomBar>
+    </BottomSheetFooter>
+  );
+}
+
+function SheetHandle() {
+  return <View style={styles.handle} />;
+}
+
+export interface SheetFrameProps {
+  /** Stays visible above the keyboard. */
+  footer?: ReactNode;
+  /** Runs in place of closing on Back and on the backdrop, and turns dragging down off. */
+  onCloseAttempt?: () => void;
+  children: ReactNode;
+}
+
+/** The bottom sheet around one of the library's scrollable components. */
+export function SheetFrame({ footer, onCloseAttempt, children }: SheetFrameProps) {
+  const { isClosing, closeSheet } = useCurrentSheet();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const sheetRef = useRef<BottomSheet>(null);
+  const requestClose = onCloseAttempt ?? closeSheet;
+
+  const handleBackPress = useEffectEvent(() => {
+    requestClose();
+    return true;
+  });
+
+  useEffect(() => {
+    if (isClosing) {
+      sheetRef.current?.close();
+    } else if (Platform.OS === 'android') {
+      // The listener that was added last runs first, and it belongs to the topmost sheet.
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
+        handleBackPress(),
+      );
+      return () => subscription.remove();
+    }
+  }, [isClosing]);
+
+  return (
+    <FooterContext value={footer}>
+      <SheetBackdrop onPress={requestClose} />
+      <BottomSheet
+        ref={sheetRef}
+        // Otherwise the sheet is one element, and screen readers cannot reach its children.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animationConfigs={ANIMATION_CONFIG}
+        enablePanDownToClose={!onCloseAttempt}
+        keyboardBlurBehavior="restore"
+        topInset={insets.top + spacing.sm}
+        onClose={closeSheet}
+        handleComponent={SheetHandle}
+        backgroundComponent={null}
+        footerComponent={SheetFooter}
+        style={[
+          styles.sheet,
+          { marginHorizontal: Math.max(0, (width - centeredColumn.maxWidth) / 2) },
+        ]}
+      >
+        {children}
+      </BottomSheet>
+    </FooterContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    backgroundColor: colors.surfaceRaised,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    boxShadow: `0 -1px 0 ${colors.controlBorder}`,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: radii.round,
+    backgroundColor: colors.controlBorder,
+  },
+  footer: { backgroundColor: colors.surfaceRaised, borderTopWidth: 0 },
+});

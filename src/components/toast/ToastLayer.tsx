@@ -1,0 +1,65 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { useStore } from 'zustand';
+
+import { useKeyboardHeight } from '@/lib/useKeyboardHeight';
+import type { ToastMessage } from '@/state/messageStore';
+import { useStores } from '@/state/stores';
+import { fillParent, spacing } from '@/theme/layout';
+
+import { ToastCard } from './ToastCard';
+
+const DURATIONS_MS = { brief: 3000, withAction: 5000, error: 8000 };
+
+const TOAST_CONFIG: ToastConfig = {
+  terminal: ({ isVisible, props }) => isVisible && <ToastCard {...props} />,
+};
+
+function getDurationMs({ isError, action }: ToastMessage): number {
+  if (isError) return DURATIONS_MS.error;
+  return action ? DURATIONS_MS.withAction : DURATIONS_MS.brief;
+}
+
+/** Shows and announces the store's toast, above the topmost bottom bar and the keyboard. */
+export function ToastLayer() {
+  const { messageStore } = useStores();
+  const toast = useStore(messageStore, (state) => state.toast);
+  const clearance = useStore(messageStore, (state) => state.clearances.at(-1)?.height ?? 0);
+  const keyboardHeight = useKeyboardHeight();
+
+  useEffect(() => {
+    if (!toast) {
+      Toast.hide();
+      return;
+    }
+    const durationMs = getDurationMs(toast);
+    Toast.show({
+      type: 'terminal',
+      props: { toast, durationMs },
+      visibilityTime: durationMs,
+      onHide: () => {
+        const { toast: currentToast, hideToast } = messageStore.getState();
+        if (currentToast === toast) hideToast();
+      },
+    });
+    AccessibilityInfo.announceForAccessibility(
+      [toast.title, toast.detail, toast.action?.label].filter(Boolean).join('. '),
+    );
+  }, [messageStore, toast]);
+
+  return (
+    <View style={[styles.layer, { bottom: clearance + keyboardHeight }]}>
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={spacing.md}
+        avoidKeyboard={false}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { ...fillParent, pointerEvents: 'box-none' },
+});
