@@ -1,0 +1,50 @@
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import { useTranslation } from 'react-i18next';
+import { Image, Pressable, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { colors } from '@/theme/colors';
+import { radii, spacing, TOUCH_TARGET_SIZE } from '@/theme/layout';
+
+interface PhotoThumbnailProps {
+  imageUri: string;
+  hasCaption?: boolean;
+  onPress(): void;
+}
+
+export function PhotoThumbnail({ imageUri, hasCaption, onPress }: PhotoThumbnailProps) {
+  const { t } = useTranslation();
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('photo.open')}
+      onPress={onPress}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      <Image source={{ uri: imageUri }} style={styles.image} testID="photo-thumbnail" />
+      {hasCaption && (
+        <>
+          <View style={styles.caption}>
+            <AppText preset="button">{t('photo.open')}</AppText>
+            <AppText preset="metadata">{t('photo.compareHint')}</AppText>
+          </View>
+          <Icon icon={ZoomIn} />
+        </>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  pressed: { opacity: 0.6 },
+  image: {
+    width: TOUCH_TARGET_SIZE,
+    height: 58,
+    borderRadius: radii.badge,
+    backgroundColor: colors.surfaceRaised,
+  },
+  caption: { flex: 1 },
+});

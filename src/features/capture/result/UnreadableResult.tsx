@@ -1,0 +1,54 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet } from 'react-native';
+
+import { BottomBar } from '@/components/BottomBar';
+import { Button } from '@/components/Button';
+import { Screen } from '@/components/Screen';
+import { TerminalMessage } from '@/components/TerminalMessage';
+import { TopBar } from '@/components/TopBar';
+import { getErrorMessage } from '@/i18n/describeError';
+import { colors } from '@/theme/colors';
+import { radii } from '@/theme/layout';
+
+import type { Capture } from '../captureStore';
+
+/** OCR Result for a photo without text, or one on which recognition failed. */
+export function UnreadableResult({ capture, onRetake }: { capture: Capture; onRetake(): void }) {
+  const { t } = useTranslation();
+  const message = capture.analysis
+    ? { title: t('result.noTextTitle'), detail: t('result.noTextDetail') }
+    : getErrorMessage(t, 'recognitionFailed');
+
+  const footer = (
+    <BottomBar>
+      <Button
+        variant="primary"
+        icon={RotateCcw}
+        label={t('result.retake')}
+        onPress={onRetake}
+        testID="retake-button"
+      />
+    </BottomBar>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <TopBar onBack={onRetake} />
+      <TerminalMessage
+        {...message}
+        illustration={<Image source={{ uri: capture.imageUri }} aria-hidden style={styles.photo} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: {
+    width: 96,
+    height: 128,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+  },
+});

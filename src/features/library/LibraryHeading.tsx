@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import { ScreenHeading } from '@/components/ScreenHeading';
+import type { BookSummary } from '@/data/LibraryRepository';
+import { formatLibraryCounts } from '@/i18n/formatLibraryCounts';
+import { APP_NAME } from '@/lib/appInfo';
+
+export function LibraryHeading({ books }: { books: BookSummary[] }) {
+  const { t } = useTranslation();
+  const highlightCount = books.reduce((sum, book) => sum + book.highlightCount, 0);
+
+  return (
+    <ScreenHeading
+      caption={books.length > 0 ? formatLibraryCounts(t, books.length, highlightCount) : APP_NAME}
+      title={t('tabs.library')}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { LibraryScreen } from '@/screens/LibraryScreen';
+import { ScanScreen } from '@/screens/ScanScreen';
+import { SettingsScreen } from '@/screens/SettingsScreen';
+import { useStores } from '@/state/stores';
+
+import { TerminalTabBar } from './TerminalTabBar';
+import type { TabRoutes } from './types';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+export function MainTabs() {
+  const { settingsStore } = useStores();
+
+  function rememberTab(lastTab: keyof TabRoutes) {
+    const { settings, updateSettings } = settingsStore.getState();
+    // The user asked for no write, so a full disk gets no message here.
+    if (lastTab !== settings.lastTab) updateSettings({ lastTab }).catch(() => {});
+  }
+
+  return (
+    <Tabs.Navigator
+      initialRouteName={settingsStore.getState().settings.lastTab === 'Scan' ? 'Scan' : 'Library'}
+      screenListeners={({ route }) => ({ focus: () => rememberTab(route.name) })}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TerminalTabBar {...props} />}
+    >
+      <Tabs.Screen name="Library" component={LibraryScreen} />
+      <Tabs.Screen name="Scan" component={ScanScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
+    </Tabs.Navigator>
+  );
+}
