@@ -60,7 +60,6 @@ export interface LibraryRepository {
    */
   searchHighlights(query: string, offset: number, limit: number): Promise<SearchPage>;
 
-  /** Also gives `input.page` to the highlights of the same capture that have no page. */
   createHighlight(input: HighlightInput): Promise<SaveResult>;
   updateHighlight(highlightId: string, edit: HighlightEdit): Promise<void>;
   /** Gives `page` to the capture's highlights that have no page. */

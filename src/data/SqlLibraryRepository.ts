@@ -96,12 +96,11 @@ export class SqlLibraryRepository implements LibraryRepository {
   createHighlight(input: HighlightInput): Promise<SaveResult> {
     return this.queue.runWrite(async () => {
       const highlight = createRecord(highlightInputSchema.parse(input));
-      const { bookId, text, page, captureId, createdAt } = highlight;
+      const { bookId, text, createdAt } = highlight;
       await this.books.assertExists(bookId);
       const isDuplicate = await this.highlights.containsText(bookId, text);
       await this.highlights.writeHighlights([highlight]);
       await this.books.recordActivity([bookId], createdAt);
-      if (captureId !== null && page !== null) await this.fillPage(captureId, page);
       return { highlight, isDuplicate };
     });
   }
@@ -116,7 +115,12 @@ export class SqlLibraryRepository implements LibraryRepository {
   }
 
   fillCapturePage(captureId: string, page: number): Promise<void> {
-    return this.queue.runWrite(() => this.fillPage(captureId, pageSchema.parse(page)));
+    return this.queue.runWrite(async () => {
+      const changes = { page: pageSchema.parse(page) };
+      const highlights = await this.highlights.listByCaptures([captureId]);
+      const unnumbered = highlights.filter((highlight) => highlight.page === null);
+      await this.applyChanges(unnumbered, changes);
+    });
   }
 
   setHighlightsPage(highlightIds: string[], page: number | null): Promise<void> {
@@ -183,12 +187,6 @@ export class SqlLibraryRepository implements LibraryRepository {
   private async createRestorePlan(snapshot: LibrarySnapshot): Promise<RestorePlan> {
     const books = await this.books.listSummaries();
     return planRestore(snapshot, books, (ids) => this.highlights.listByIds(ids));
-  }
-
-  private async fillPage(captureId: string, page: number): Promise<void> {
-    const highlights = await this.highlights.listByCaptures([captureId]);
-    const unnumbered = highlights.filter((highlight) => highlight.page === null);
-    await this.applyChanges(unnumbered, { page });
   }
 
   /** A move is activity of both the source book and the target book. */

@@ -106,9 +106,6 @@ export class InMemoryLibraryRepository implements LibraryRepository {
     const isDuplicate = this.findByIds(highlightIds).some(({ text }) => text === highlight.text);
     this.storeHighlight(highlight);
     book.updatedAt = highlight.createdAt;
-    if (highlight.captureId !== null && highlight.page !== null) {
-      await this.fillCapturePage(highlight.captureId, highlight.page);
-    }
     return { highlight, isDuplicate };
   }
 

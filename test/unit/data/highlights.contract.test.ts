@@ -154,15 +154,15 @@ describe.each(REPOSITORY_FACTORIES)('%s', (_name, openRepository) => {
       ]),
     );
 
-    describe.each([
-      ['fillCapturePage', () => repository.fillCapturePage('capture', 42)],
-      [
-        'createHighlight',
-        () => repository.createHighlight(buildHighlightInput({ captureId: 'capture', page: 42 })),
-      ],
-    ])('%s', (_method, fillPage) => {
+    test('createHighlight leaves the other highlights of the capture unchanged', async () => {
+      await repository.createHighlight(buildHighlightInput({ captureId: 'capture', page: 42 }));
+
+      expect(await repository.getHighlight('unnumbered')).toMatchObject({ page: null });
+    });
+
+    describe('fillCapturePage', () => {
       test('numbers the highlights of the capture that have no page', async () => {
-        await fillPage();
+        await repository.fillCapturePage('capture', 42);
 
         expect(await repository.getHighlight('unnumbered')).toMatchObject({
           page: 42,
@@ -173,7 +173,7 @@ describe.each(REPOSITORY_FACTORIES)('%s', (_name, openRepository) => {
       test.each(['numbered', 'other-capture', 'no-capture'])('skips %s', async (id) => {
         const original = await repository.getHighlight(id);
 
-        await fillPage();
+        await repository.fillCapturePage('capture', 42);
 
         expect(await repository.getHighlight(id)).toEqual(original);
       });
