@@ -9,6 +9,9 @@ import { prepareStorage } from './prepareStorage';
 
 // BottomSheetTextInput calls this method on blur, and react-native-web has only its older name.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+// A react-native-web text input is the DOM element, which has this method under another name.
+const textAreaPrototype = HTMLTextAreaElement.prototype;
+Object.assign(textAreaPrototype, { setSelection: textAreaPrototype.setSelectionRange });
 
 // A phone has its fonts before the first layout.
 await Promise.all([prepareStorage(), ...[...document.fonts].map((font) => font.load())]);

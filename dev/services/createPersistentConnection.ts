@@ -29,7 +29,7 @@ export async function createPersistentConnection(): Promise<SqlConnection> {
       const rows = await connection.execute<Row>(sql, parameters);
       const isCommitted =
         sqlite.capi.sqlite3_txn_state(database, 'main') === sqlite.capi.SQLITE_TXN_NONE;
-      const isQuery = /^\s*SELECT\b/i.test(sql);
+      const isQuery = /^\s*(SELECT|WITH)\b/i.test(sql);
       if (isCommitted && !isQuery && !isNewer) await storeDatabase(database);
       return rows;
     },

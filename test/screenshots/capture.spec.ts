@@ -1,0 +1,96 @@
+import { dragOverPassage } from '../browser/support/actions';
+import { test } from './fixtures';
+
+test('camera and drag selection', async ({ app, page }) => {
+  await app.launch();
+  await app.openBook('Walden');
+  await app.pressId('scan-into-book-button');
+  await app.saveScreenshot('camera-for-book');
+  await app.press('common.back');
+  await app.pressId('back-button');
+  await app.pressId('scan-tab');
+  await app.saveScreenshot('camera');
+  await app.press('camera.torch', 'switch');
+  await app.saveScreenshot('camera-torch');
+  await app.pressId('shutter-button');
+  await app.saveScreenshot('camera-processing');
+  await dragOverPassage(page, 'I know of no more encouraging fact');
+  await app.saveScreenshot('result-selection');
+  await app.pressId('save-with-note-button');
+  await app.fillId('note-input', 'key idea');
+  await app.saveScreenshot('result-note');
+  await app.pressId('note-save-button');
+  await app.saveScreenshot('result-saved');
+  await app.pressId('toast-action');
+  await app.saveScreenshot('result-edit-with-photo');
+  await app.press('photo.open');
+  await app.press('photo.zoomIn');
+  await app.saveScreenshot('photo');
+  await app.pressId('back-button');
+  await app.pressId('back-button');
+  await app.fillId('page-input', 'xii');
+  await app.saveScreenshot('result-invalid-page');
+  await app.fillId('page-input', '91');
+  await page.getByTestId('page-input').blur();
+  await app.saveScreenshot('result-apply-page');
+});
+
+test('sentence selection and a second page', async ({ app, page, preview }) => {
+  const sentences = page.getByTestId('sentence');
+  await app.launch();
+  await app.pressId('scan-tab');
+  await app.pressId('shutter-button');
+  await app.press('result.sentenceMode', 'radio');
+  await sentences.nth(1).click();
+  await app.pressId('save-selection-button');
+  await page.getByRole('radio', { name: 'Walden' }).click();
+  await app.saveScreenshot('result-duplicate');
+  await page.getByTestId('toast').waitFor({ state: 'hidden' });
+  await sentences.nth(2).click();
+  await app.saveScreenshot('result-sentences');
+  await app.pressId('save-selection-button');
+  await app.press('result.savedCount', 'button', { count: 2 });
+  await app.saveScreenshot('result-saved-list');
+  await app.getControl('common.close').click({ position: { x: 10, y: 10 } });
+  await preview.setDeviceState({ page: 'walden-91' });
+  await app.press('result.addPage');
+  await app.saveScreenshot('camera-next-page');
+  await app.pressId('shutter-button');
+  await app.getControl('result.addPage').waitFor();
+  await app.saveScreenshot('result-two-pages');
+});
+
+test('unreadable photos', async ({ app, page, preview }) => {
+  await app.launch({ library: 'empty', page: 'blank-wall' });
+  await app.pressId('scan-tab');
+  await app.pressId('book-chip');
+  await app.saveScreenshot('book-picker-empty');
+  await app.getControl('common.close').click({ position: { x: 10, y: 10 } });
+  await app.pressId('shutter-button');
+  await page.getByTestId('retake-button').waitFor();
+  await app.saveScreenshot('result-no-text');
+  await app.pressId('retake-button');
+  await preview.setDeviceState({ page: 'walden-90', recognition: 'fails' });
+  await app.pressId('shutter-button');
+  await page.getByTestId('retake-button').waitFor();
+  await app.saveScreenshot('result-recognition-failed');
+  await app.pressId('retake-button');
+  await preview.setDeviceState({ camera: 'capture-fails' });
+  await app.pressId('shutter-button');
+  await app.saveScreenshot('camera-capture-failed');
+});
+
+test('camera states', async ({ app, page, preview }) => {
+  await app.launch({ permission: 'not-determined' });
+  await app.pressId('scan-tab');
+  await page.addStyleTag({ content: 'dialog, dialog::backdrop { opacity: 0 }' });
+  await app.saveScreenshot('camera-asking');
+  await page.getByRole('button', { name: 'Don’t allow' }).click();
+  await app.saveScreenshot('camera-denied');
+  await preview.setDeviceState({ permission: 'restricted' });
+  await app.saveScreenshot('camera-restricted');
+  await app.launch({ camera: 'missing' });
+  await app.saveScreenshot('camera-missing');
+  await app.launch({ camera: 'start-fails' });
+  await app.saveScreenshot('camera-failed');
+});
