@@ -1,7 +1,7 @@
 import { TurboModuleRegistry, type TurboModule } from 'react-native';
 
 /** From 0 to 1 within the upright image, measured from its bottom left corner. */
-export type VisionPoint = {
+type VisionPoint = {
   x: number;
   y: number;
 };
