@@ -4,7 +4,7 @@ html,
 body,
 #root {
   height: 100%;
-  overflow: hidden;
+  overflow: clip;
   background: var(--background);
 }
 
@@ -27,6 +27,11 @@ body {
 input,
 textarea {
   outline: none;
+}
+
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
 }
 
 /* A page cannot set env(safe-area-inset-*), so pad the element that measures those values. */

@@ -13,7 +13,7 @@ test('camera and drag selection', async ({ app, page }) => {
   await app.press('camera.torch', 'switch');
   await app.saveScreenshot('camera-torch');
   await app.pressId('shutter-button');
-  await app.saveScreenshot('camera-processing');
+  await app.saveScreenshot('camera-processing', { hasMotion: true });
   await dragOverPassage(page, 'I know of no more encouraging fact');
   await app.saveScreenshot('result-selection');
   await app.pressId('save-with-note-button');
@@ -54,6 +54,8 @@ test('sentence selection and a second page', async ({ app, page, preview }) => {
   await app.getControl('common.close').click({ position: { x: 10, y: 10 } });
   await preview.setDeviceState({ page: 'walden-91' });
   await app.press('result.addPage');
+  await page.locator('.viewfinder img').last().waitFor();
+  await page.getByTestId('toast').waitFor({ state: 'hidden' });
   await app.saveScreenshot('camera-next-page');
   await app.pressId('shutter-button');
   await app.getControl('result.addPage').waitFor();

@@ -36,7 +36,9 @@ export const test = browserTest.extend({
       pressId: (testId) => page.getByTestId(testId).filter({ visible: true }).last().click(),
       fillId: (testId, text) => page.getByTestId(testId).filter({ visible: true }).fill(text),
       openBook: (title) => page.getByTestId('book-row').filter({ hasText: title }).click(),
-      async saveScreenshot(name, settleMs = SETTLE_MS) {
+      async saveScreenshot(name, { settleMs = SETTLE_MS, hasMotion = false } = {}) {
+        // Keeps the blinking cursor visible.
+        await page.emulateMedia({ reducedMotion: hasMotion ? 'no-preference' : 'reduce' });
         await page.waitForTimeout(settleMs);
         await page.screenshot({ path: path.join(directory, `${name}.png`) });
       },

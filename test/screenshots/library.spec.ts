@@ -50,7 +50,7 @@ test('book detail', async ({ app, page }) => {
   await dragLeft(page, page.getByTestId('highlight-card').first(), 130);
   await app.saveScreenshot('book-swipe');
   await page.mouse.up();
-  await app.saveScreenshot('book-undo', 2000);
+  await app.saveScreenshot('book-undo', { settleMs: 2000 });
   await app.pressId('toast-action');
   await app.pressId('edit-book-button');
   await app.saveScreenshot('book-sheet-edit');

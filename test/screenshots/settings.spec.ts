@@ -42,7 +42,7 @@ test('restore and export progress', async ({ app, page }) => {
   await app.pressId('library-tab');
   await page.getByTestId('toast').waitFor({ state: 'hidden' });
   await app.pressId('export-all-button');
-  await app.saveScreenshot('library-exporting', 200);
+  await app.saveScreenshot('library-exporting', { settleMs: 200 });
 });
 
 test('failures', async ({ app, page, preview }) => {

@@ -4,19 +4,21 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme/layout';
 
 import { AppText } from '../AppText';
+import { SheetFooterSpacer } from './SheetFooter';
 import { SheetFrame, type SheetFrameProps } from './SheetFrame';
 
 /** A titled sheet that is as tall as its content. Open it with `useSheets`. */
 export function Sheet({ title, children, ...props }: SheetFrameProps & { title: string }) {
   return (
     <SheetFrame {...props}>
-      <BottomSheetScrollView enableFooterMarginAdjustment keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View style={styles.content}>
           <AppText preset="terminal" role="heading">
             {title}
           </AppText>
           {children}
         </View>
+        <SheetFooterSpacer />
       </BottomSheetScrollView>
     </SheetFrame>
   );

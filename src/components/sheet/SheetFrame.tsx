@@ -1,35 +1,24 @@
-import BottomSheet, { BottomSheetFooter, type BottomSheetFooterProps } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode, type RefObject } from 'react';
 import {
-  createContext,
-  useContext,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  type ReactNode,
-} from 'react';
-import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+  BackHandler,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  TextInput,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SHEET_ANIMATION_MS } from '@/state/sheetStore';
 import { colors } from '@/theme/colors';
 import { centeredColumn, radii, spacing } from '@/theme/layout';
 
-import { BottomBar } from '../BottomBar';
 import { SheetBackdrop } from './SheetBackdrop';
 import { useCurrentSheet } from './SheetContext';
+import { SheetFooter, SheetFooterContext } from './SheetFooter';
 
 const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS };
-
-/** The library takes the footer as a component type, which must not change between renders. */
-const FooterContext = createContext<ReactNode>(null);
-
-function SheetFooter(props: BottomSheetFooterProps) {
-  return (
-    <BottomSheetFooter {...props}>
-      <BottomBar style={styles.footer}>{useContext(FooterContext)}</BottomBar>
-    </BottomSheetFooter>
-  );
-}
 
 function SheetHandle() {
   return <View style={styles.handle} />;
@@ -38,17 +27,21 @@ function SheetHandle() {
 export interface SheetFrameProps {
   /** Stays visible above the keyboard. */
   footer?: ReactNode;
+  /** Gets the focus once the sheet has opened, so that the keyboard does not race it. */
+  initialFocusRef?: RefObject<TextInput | null>;
   /** Runs in place of closing on Back and on the backdrop, and turns dragging down off. */
   onCloseAttempt?: () => void;
   children: ReactNode;
 }
 
 /** The bottom sheet around one of the library's scrollable components. */
-export function SheetFrame({ footer, onCloseAttempt, children }: SheetFrameProps) {
+export function SheetFrame({ footer, initialFocusRef, onCloseAttempt, children }: SheetFrameProps) {
   const { isClosing, closeSheet } = useCurrentSheet();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
+  const hasOpened = useRef(false);
+  const [footerHeight, setFooterHeight] = useState(0);
   const requestClose = onCloseAttempt ?? closeSheet;
 
   const handleBackPress = useEffectEvent(() => {
@@ -68,8 +61,17 @@ export function SheetFrame({ footer, onCloseAttempt, children }: SheetFrameProps
     }
   }, [isClosing]);
 
+  function handleIndexChange(index: number) {
+    if (index < 0 || hasOpened.current) return;
+    hasOpened.current = true;
+    // The user may already have tapped another field.
+    if (!TextInput.State.currentlyFocusedInput()) initialFocusRef?.current?.focus();
+  }
+
   return (
-    <FooterContext value={footer}>
+    <SheetFooterContext
+      value={{ content: footer, height: footerHeight, setHeight: setFooterHeight }}
+    >
       <SheetBackdrop onPress={requestClose} />
       <BottomSheet
         ref={sheetRef}
@@ -81,6 +83,7 @@ export function SheetFrame({ footer, onCloseAttempt, children }: SheetFrameProps
         enablePanDownToClose={!onCloseAttempt}
         keyboardBlurBehavior="restore"
         topInset={insets.top + spacing.sm}
+        onChange={handleIndexChange}
         onClose={closeSheet}
         handleComponent={SheetHandle}
         backgroundComponent={null}
@@ -92,7 +95,7 @@ export function SheetFrame({ footer, onCloseAttempt, children }: SheetFrameProps
       >
         {children}
       </BottomSheet>
-    </FooterContext>
+    </SheetFooterContext>
   );
 }
 
@@ -111,5 +114,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.controlBorder,
   },
-  footer: { backgroundColor: colors.surfaceRaised, borderTopWidth: 0 },
 });

@@ -35,7 +35,6 @@ export function ToastLayer() {
     }
     const durationMs = getDurationMs(toast);
     Toast.show({
-      type: 'terminal',
       props: { toast, durationMs },
       visibilityTime: durationMs,
       onHide: () => {
@@ -51,6 +50,8 @@ export function ToastLayer() {
   return (
     <View style={[styles.layer, { bottom: clearance + keyboardHeight }]}>
       <Toast
+        // The default type would stay mounted, invisible, and take touches from the bar below.
+        type="terminal"
         config={TOAST_CONFIG}
         position="bottom"
         bottomOffset={spacing.md}

@@ -14,7 +14,7 @@ import type { HighlightForm } from './useHighlightForm';
 
 const PAGE_FIELD_WIDTH = 100;
 /** Of the window's height. The whole field, and so its caret, then fits above the keyboard. */
-const EXCERPT_HEIGHT_RATIO = 0.26;
+const MAX_EXCERPT_HEIGHT_RATIO = 0.3;
 
 interface HighlightFieldsProps {
   form: HighlightForm;
@@ -38,7 +38,7 @@ export function HighlightFields({ form, openBookPicker }: HighlightFieldsProps) 
         autoCorrect={false}
         autoCapitalize="none"
         spellCheck={false}
-        style={[styles.excerpt, { height: height * EXCERPT_HEIGHT_RATIO }]}
+        style={[styles.excerpt, { maxHeight: height * MAX_EXCERPT_HEIGHT_RATIO }]}
         testID="excerpt-input"
       />
       <NoteField
@@ -68,7 +68,7 @@ export function HighlightFields({ form, openBookPicker }: HighlightFieldsProps) 
 }
 
 const styles = StyleSheet.create({
-  excerpt: { color: colors.text },
+  excerpt: { minHeight: 104, color: colors.text },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   book: { flexGrow: 1, flexBasis: 160 },
 });

@@ -31,6 +31,7 @@ export function BookFormSheet(props: BookFormSheetProps) {
   const { closeSheet } = useCurrentSheet();
   const confirmDiscard = useDiscardPrompt();
   const { showError } = useMessages();
+  const titleRef = useRef<TextInput>(null);
   const authorRef = useRef<TextInput>(null);
   const [input, setInput] = useState(initialInput);
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -62,7 +63,11 @@ export function BookFormSheet(props: BookFormSheetProps) {
     <>
       {existingBookId && <Notice message={t('errors.duplicateBook.detail')} />}
       <ButtonRow>
-        <Button label={t('common.cancel')} onPress={onCloseAttempt ?? closeSheet} isCompact />
+        <Button
+          label={t('common.cancel')}
+          onPress={onCloseAttempt ?? closeSheet}
+          isCompact={existingBookId !== null}
+        />
         {existingBookId ? (
           <Button
             variant="primary"
@@ -85,13 +90,18 @@ export function BookFormSheet(props: BookFormSheetProps) {
   );
 
   return (
-    <Sheet title={props.title} footer={footer} onCloseAttempt={onCloseAttempt}>
+    <Sheet
+      title={props.title}
+      footer={footer}
+      initialFocusRef={initialInput.title === '' ? titleRef : undefined}
+      onCloseAttempt={onCloseAttempt}
+    >
       <LabeledField
+        ref={titleRef}
         label={t('bookForm.title')}
         value={input.title}
         onChangeText={(title) => updateInput({ title })}
         errorMessage={describeFieldError(t, visibleError, 'title')}
-        autoFocus={initialInput.title === ''}
         autoCorrect={false}
         returnKeyType="next"
         submitBehavior="submit"

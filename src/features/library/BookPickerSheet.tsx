@@ -10,6 +10,7 @@ import { ChoiceRow } from '@/components/ChoiceRow';
 import { QueryFallback } from '@/components/QueryFallback';
 import { SearchInput } from '@/components/SearchInput';
 import { useCurrentSheet } from '@/components/sheet/SheetContext';
+import { SheetFooterSpacer } from '@/components/sheet/SheetFooter';
 import { SheetFrame } from '@/components/sheet/SheetFrame';
 import type { BookSummary } from '@/data/LibraryRepository';
 import { useBooksQuery } from '@/data/queries/books';
@@ -109,8 +110,8 @@ export function BookPickerSheet({ selectedBookId, onPick }: BookPickerSheetProps
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyContent}
+        ListFooterComponent={SheetFooterSpacer}
         contentContainerStyle={styles.list}
-        enableFooterMarginAdjustment
         keyboardShouldPersistTaps="handled"
       />
     </SheetFrame>

@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -30,6 +30,7 @@ export function NoteSheet({ excerpt, onSave }: NoteSheetProps) {
   const { height } = useWindowDimensions();
   const { closeSheet } = useCurrentSheet();
   const confirmDiscard = useDiscardPrompt();
+  const noteRef = useRef<TextInput>(null);
   const [note, setNote] = useState('');
   const { error } = noteSchema.safeParse({ note });
 
@@ -54,6 +55,7 @@ export function NoteSheet({ excerpt, onSave }: NoteSheetProps) {
     <Sheet
       title={t('result.noteTitle')}
       footer={footer}
+      initialFocusRef={noteRef}
       onCloseAttempt={note.trim() === '' ? undefined : () => confirmDiscard(closeSheet)}
     >
       <View style={[surfaces.card, styles.excerpt]}>
@@ -62,10 +64,10 @@ export function NoteSheet({ excerpt, onSave }: NoteSheetProps) {
         </AppText>
       </View>
       <NoteField
+        ref={noteRef}
         value={note}
         onChangeText={setNote}
         errorMessage={describeFieldError(t, error, 'note')}
-        autoFocus
       />
     </Sheet>
   );

@@ -7,7 +7,6 @@ import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { TerminalMessage } from '@/components/TerminalMessage';
 import { TopBar } from '@/components/TopBar';
-import { getErrorMessage } from '@/i18n/describeError';
 import { colors } from '@/theme/colors';
 import { radii } from '@/theme/layout';
 
@@ -16,9 +15,6 @@ import type { Capture } from '../captureStore';
 /** OCR Result for a photo without text, or one on which recognition failed. */
 export function UnreadableResult({ capture, onRetake }: { capture: Capture; onRetake(): void }) {
   const { t } = useTranslation();
-  const message = capture.analysis
-    ? { title: t('result.noTextTitle'), detail: t('result.noTextDetail') }
-    : getErrorMessage(t, 'recognitionFailed');
 
   const footer = (
     <BottomBar>
@@ -36,7 +32,8 @@ export function UnreadableResult({ capture, onRetake }: { capture: Capture; onRe
     <Screen footer={footer}>
       <TopBar onBack={onRetake} />
       <TerminalMessage
-        {...message}
+        title={t(capture.analysis ? 'result.noTextTitle' : 'errors.recognitionFailed.title')}
+        detail={t('result.noTextDetail')}
         illustration={<Image source={{ uri: capture.imageUri }} aria-hidden style={styles.photo} />}
       />
     </Screen>
