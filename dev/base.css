@@ -32,5 +32,5 @@ body {
 }
 
 ::selection {
-  background: var(--accent-glow);
+  background: #7df29e4d;
 }

@@ -29,6 +29,11 @@ textarea {
   outline: none;
 }
 
+/* A browser scrolls a clipping view to reach a focused field, and a phone does not. */
+[style*='overflow: hidden'] {
+  overflow: clip !important;
+}
+
 /* A phone's multiline input grows with its text. */
 textarea {
   field-sizing: content;
@@ -68,6 +73,22 @@ body > [style*='safe-area-inset'] {
   height: 5px;
   border-radius: 3px;
   background: #ffffff59;
+}
+
+/* A small phone has a thin status bar and a home button. */
+@media (height < 600px) {
+  body > [style*='safe-area-inset'] {
+    padding: 20px 0 0 !important;
+  }
+
+  #system-bars {
+    padding: 2px 16px;
+    font-size: 12px;
+  }
+
+  #system-bars::after {
+    display: none;
+  }
 }
 
 #permission-prompt {

@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useSinglePress } from '@/lib/useSinglePress';
 import { colors, type ColorName } from '@/theme/colors';
 import { radii, spacing, TOUCH_TARGET_SIZE } from '@/theme/layout';
+import { surfaces } from '@/theme/surfaces';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -54,12 +55,16 @@ export function Button({
       style={({ pressed }) => [
         styles.base,
         !isPlain && [styles.boxed, isDisabled ? styles.disabled : styles[variant]],
-        pressed && styles.pressed,
+        pressed && surfaces.dimmed,
       ]}
     >
       <View style={[styles.content, !isPlain && !isCompact && styles.boxedContent]}>
         {icon && <Icon icon={icon} color={labelColor} size={16} />}
-        <AppText preset="button" color={labelColor} style={styles.label}>
+        <AppText
+          preset="button"
+          color={labelColor}
+          style={[styles.label, !isPlain && styles.boxedLabel]}
+        >
           {label}
         </AppText>
       </View>
@@ -90,9 +95,9 @@ const styles = StyleSheet.create({
   secondary: { borderColor: colors.controlBorder },
   danger: { backgroundColor: colors.danger, borderColor: colors.danger },
   disabled: { borderColor: colors.controlBorder, borderStyle: 'dashed' },
-  pressed: { opacity: 0.6 },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   // Gives short labels the same basis, so that the buttons of a row are equally wide.
   boxedContent: { minWidth: 116 },
-  label: { flexShrink: 1, textAlign: 'center' },
+  label: { flexShrink: 1 },
+  boxedLabel: { textAlign: 'center' },
 });

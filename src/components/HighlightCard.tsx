@@ -30,8 +30,9 @@ export function HighlightCard({ highlight, onPress, ...props }: HighlightCardPro
   return (
     <Pressable
       {...props}
-      role="button"
-      aria-label={[pageLabel, kindLabel, text, note, dateLabel].filter(Boolean).join(', ')}
+      // This Pressable passes its props to a native view, which does not know `aria-label`.
+      accessibilityRole="button"
+      accessibilityLabel={[pageLabel, kindLabel, text, note, dateLabel].filter(Boolean).join(', ')}
       onPress={onPress}
       style={({ pressed }) => [surfaces.card, styles.card, pressed && surfaces.pressed]}
       testID="highlight-card"

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, type PressableProps, type ViewStyle } from 'reac
 
 import { colors, type ColorName } from '@/theme/colors';
 import { radii, TOUCH_TARGET_SIZE } from '@/theme/layout';
+import { surfaces } from '@/theme/surfaces';
 
 import { Icon } from './Icon';
 
@@ -25,7 +26,7 @@ export function IconButton({ icon, label, color, isFloating, style, ...props }: 
         styles.button,
         isFloating && styles.floating,
         style,
-        pressed && styles.pressed,
+        pressed && surfaces.dimmed,
       ]}
     >
       <Icon icon={icon} color={color} />
@@ -46,5 +47,4 @@ const styles = StyleSheet.create({
     borderColor: colors.controlBorder,
     backgroundColor: colors.cameraControl,
   },
-  pressed: { opacity: 0.6 },
 });

@@ -10,6 +10,7 @@ import { BottomBar } from '@/components/BottomBar';
 import { Icon } from '@/components/Icon';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/layout';
+import { surfaces } from '@/theme/surfaces';
 import { fontFamilies } from '@/theme/typography';
 
 const TABS = [
@@ -38,7 +39,7 @@ export function TerminalTabBar({ state, navigation }: BottomTabBarProps) {
               aria-label={t(labelKey)}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}
-              style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
+              style={({ pressed }) => [styles.tab, pressed && surfaces.dimmed]}
               testID={testID}
             >
               {isSelected && <View style={styles.indicator} />}
@@ -63,7 +64,6 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: 0, paddingTop: 0, paddingBottom: 0 },
   tabs: { flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingTop: 10 },
-  pressed: { opacity: 0.6 },
   indicator: {
     position: 'absolute',
     top: -1,

@@ -16,7 +16,7 @@ export const colors = {
   dangerSurface: '#3D2023',
   noticeBorder: '#8A7A52',
   accentGlow: '#7DF29E59',
-  nativeSelection: '#7DF29E59',
+  nativeSelection: '#7DF29E4D',
   cameraControl: '#0A110DE6',
   scrim: '#000000B3',
   scanline: '#000000',

@@ -19,7 +19,10 @@ export const surfaces = StyleSheet.create({
   },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
+  /** The pressed state of a row or a card. */
   pressed: { backgroundColor: colors.surfaceRaised },
+  /** The pressed state of a button. */
+  dimmed: { opacity: 0.75 },
 });
 
 /** Replaces the platform's light keyboard and blue selection on every text input. */

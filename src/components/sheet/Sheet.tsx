@@ -25,5 +25,5 @@ export function Sheet({ title, children, ...props }: SheetFrameProps & { title: 
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, gap: spacing.md },
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs, gap: spacing.md },
 });

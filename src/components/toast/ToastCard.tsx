@@ -4,6 +4,7 @@ import type { ToastMessage } from '@/state/messageStore';
 import { useMessages } from '@/state/useMessages';
 import { colors } from '@/theme/colors';
 import { centeredColumn, radii, spacing, TOUCH_TARGET_SIZE } from '@/theme/layout';
+import { surfaces } from '@/theme/surfaces';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -35,7 +36,7 @@ export function ToastCard({ toast, durationMs }: { toast: ToastMessage; duration
             role="button"
             aria-label={action.label}
             onPress={handleActionPress}
-            style={({ pressed }) => [styles.action, pressed && styles.pressed]}
+            style={({ pressed }) => [styles.action, pressed && surfaces.dimmed]}
             testID="toast-action"
           >
             <Icon icon={action.icon} color="noteText" size={16} />
@@ -73,5 +74,4 @@ const styles = StyleSheet.create({
     gap: 6,
   },
   actionLabel: { flexShrink: 1 },
-  pressed: { opacity: 0.6 },
 });

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useStore } from 'zustand';
 
@@ -23,7 +24,8 @@ function getDurationMs({ isError, action }: ToastMessage): number {
 
 /** Shows and announces the store's toast, above the topmost bottom bar and the keyboard. */
 export function ToastLayer() {
-  const { messageStore } = useStores();
+  const { messageStore, sheetStore } = useStores();
+  const insets = useSafeAreaInsets();
   const toast = useStore(messageStore, (state) => state.toast);
   const clearance = useStore(messageStore, (state) => state.clearances.at(-1)?.height ?? 0);
   const keyboardHeight = useKeyboardHeight();
@@ -34,7 +36,10 @@ export function ToastLayer() {
       return;
     }
     const durationMs = getDurationMs(toast);
+    const hasOpenSheet = sheetStore.getState().sheets.some((sheet) => !sheet.isClosing);
     Toast.show({
+      // A sheet stays open after an error, and its fields must stay readable.
+      position: toast.isError && hasOpenSheet ? 'top' : 'bottom',
       props: { toast, durationMs },
       visibilityTime: durationMs,
       onHide: () => {
@@ -45,7 +50,7 @@ export function ToastLayer() {
     AccessibilityInfo.announceForAccessibility(
       [toast.title, toast.detail, toast.action?.label].filter(Boolean).join('. '),
     );
-  }, [messageStore, toast]);
+  }, [messageStore, sheetStore, toast]);
 
   return (
     <View style={[styles.layer, { bottom: clearance + keyboardHeight }]}>
@@ -53,7 +58,7 @@ export function ToastLayer() {
         // The default type would stay mounted, invisible, and take touches from the bar below.
         type="terminal"
         config={TOAST_CONFIG}
-        position="bottom"
+        topOffset={insets.top + spacing.sm}
         bottomOffset={spacing.md}
         avoidKeyboard={false}
       />

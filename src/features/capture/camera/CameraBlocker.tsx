@@ -64,6 +64,7 @@ export function CameraBlocker({ reason, onChoosePhoto, onRetry, onBack }: Camera
           icon={Image}
           label={t('camera.choosePhoto')}
           onPress={onChoosePhoto}
+          testID="choose-photo-button"
         />
       </TerminalMessage>
     </Screen>

@@ -30,6 +30,7 @@ export function CameraControls({ isReady, isTorchOn, ...props }: CameraControlsP
         label={t('camera.choosePhoto')}
         isFloating
         onPress={props.onChoosePhoto}
+        testID="choose-photo-button"
       />
       <Pressable
         role="button"

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { colors } from '@/theme/colors';
 import { radii, spacing, TOUCH_TARGET_SIZE } from '@/theme/layout';
+import { surfaces } from '@/theme/surfaces';
 
 interface PhotoThumbnailProps {
   imageUri: string;
@@ -21,7 +22,7 @@ export function PhotoThumbnail({ imageUri, hasCaption, onPress }: PhotoThumbnail
       role="button"
       aria-label={t('photo.open')}
       onPress={onPress}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.row, pressed && surfaces.dimmed]}
     >
       <Image source={{ uri: imageUri }} style={styles.image} testID="photo-thumbnail" />
       {hasCaption && (
@@ -39,7 +40,6 @@ export function PhotoThumbnail({ imageUri, hasCaption, onPress }: PhotoThumbnail
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  pressed: { opacity: 0.6 },
   image: {
     width: TOUCH_TARGET_SIZE,
     height: 58,

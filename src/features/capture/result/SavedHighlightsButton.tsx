@@ -6,6 +6,7 @@ import { HighlightCard } from '@/components/HighlightCard';
 import { Sheet } from '@/components/sheet/Sheet';
 import { useSheets } from '@/state/useSheets';
 import { TOUCH_TARGET_SIZE } from '@/theme/layout';
+import { surfaces } from '@/theme/surfaces';
 
 import { useSessionHighlights } from './useSessionHighlights';
 
@@ -46,7 +47,7 @@ export function SavedHighlightsButton({ onEditHighlight }: SavedHighlightsButton
       role="button"
       aria-label={label}
       onPress={highlights.length === 1 ? () => onEditHighlight(firstHighlight.id) : openList}
-      style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.button, pressed && surfaces.dimmed]}
       testID="saved-count-button"
     >
       <Badge label={label} color="accent" />
@@ -56,5 +57,4 @@ export function SavedHighlightsButton({ onEditHighlight }: SavedHighlightsButton
 
 const styles = StyleSheet.create({
   button: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
-  pressed: { opacity: 0.6 },
 });

@@ -80,7 +80,8 @@ export function useSaveActions({ openBookPicker, onEditHighlight }: SaveActionOp
   function startSave(kind: Draft['kind'], finishSave: (draft: Draft, book: Book) => unknown) {
     const draft = createDraft(kind);
     if (!draft) return;
-    Keyboard.dismiss();
+    // `dismiss` blurs any input, and a blurred text view hides its selection.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
     if (targetBook) return finishSave(draft, targetBook);
     openBookPicker(null, (book) => {
       setTargetBook(book);
