@@ -1,0 +1,5 @@
+appId: app.quoterom
+---
+- launchApp:
+    clearState: true
+    permissions: { camera: allow }
