@@ -51,11 +51,18 @@ export function AppShell() {
     if (isReady) void splash.hideSplash();
   }, [isReady, splash]);
 
+  /** Otherwise a camera that cannot render would block Retry and every later launch. */
+  function forgetLastTab() {
+    const { updateSettings } = settingsStore.getState();
+    updateSettings({ lastTab: 'Library' }).catch(() => {});
+  }
+
   if (!isReady) return null;
   return (
     <>
       <ErrorBoundary
         FallbackComponent={RenderErrorScreen}
+        onError={forgetLastTab}
         onReset={() => sheetStore.setState({ sheets: [] })}
       >
         {repository ? (
