@@ -55,9 +55,10 @@ export function useSaveActions({ openBookPicker, onEditHighlight }: SaveActionOp
     try {
       const { highlight, isDuplicate } = await createHighlight({ ...draft, bookId: book.id, note });
       if (start !== undefined) {
-        const { addSavedPassage, setSelection } = captureStore.getState();
-        addSavedPassage({ highlightId: highlight.id, text: draft.text, start });
-        setSelection(null);
+        const state = captureStore.getState();
+        state.addSavedPassage({ highlightId: highlight.id, text: draft.text, start });
+        // The user may have selected the next passage during the write.
+        if (getSelectedPassage(state)?.text === draft.text) state.setSelection(null);
       }
       const pageLabel = draft.page !== null && t('common.page', { page: draft.page });
       showToast({
