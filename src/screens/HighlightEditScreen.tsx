@@ -35,7 +35,8 @@ function GuardedEditor({
 
   function handleSaved() {
     isSaved.current = true;
-    navigation.goBack();
+    // The user may have left during the write.
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   const photoLink = captureId && imageUri && (
