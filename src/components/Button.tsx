@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
   disabled: { borderColor: colors.controlBorder, borderStyle: 'dashed' },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   // Gives short labels the same basis, so that the buttons of a row are equally wide.
-  boxedContent: { minWidth: 116 },
+  boxedContent: { minWidth: 108 },
   label: { flexShrink: 1 },
   boxedLabel: { textAlign: 'center' },
 });

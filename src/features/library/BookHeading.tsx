@@ -24,10 +24,15 @@ export function BookHeading({ book, highlights }: { book: Book; highlights: High
         <AppText
           preset={book.title.length > MAX_LARGE_TITLE_LENGTH ? 'rowTitle' : 'heading'}
           role="heading"
+          numberOfLines={5}
         >
           {book.title}
         </AppText>
-        {book.author !== '' && <AppText preset="detail">{book.author}</AppText>}
+        {book.author !== '' && (
+          <AppText preset="detail" numberOfLines={2}>
+            {book.author}
+          </AppText>
+        )}
         <AppText preset="caption" style={styles.caption}>
           {captionParts.join(' · ')}
         </AppText>

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -11,13 +11,11 @@ import { useCurrentSheet } from '@/components/sheet/SheetContext';
 import { useDiscardPrompt } from '@/components/sheet/useDiscardPrompt';
 import { describeFieldError } from '@/data/describeFieldError';
 import { highlightEditSchema } from '@/data/schemas';
+import { useIsShortWindow } from '@/lib/useIsShortWindow';
 import { spacing } from '@/theme/layout';
 import { surfaces } from '@/theme/surfaces';
 
 const noteSchema = highlightEditSchema.pick({ note: true });
-
-/** Below this window height, the excerpt gives up lines so that the note fits above the keyboard. */
-const TALL_WINDOW_HEIGHT = 740;
 
 interface NoteSheetProps {
   excerpt: string;
@@ -27,7 +25,7 @@ interface NoteSheetProps {
 
 export function NoteSheet({ excerpt, onSave }: NoteSheetProps) {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const { closeSheet } = useCurrentSheet();
   const confirmDiscard = useDiscardPrompt();
   const noteRef = useRef<TextInput>(null);
@@ -59,7 +57,7 @@ export function NoteSheet({ excerpt, onSave }: NoteSheetProps) {
       onCloseAttempt={note.trim() === '' ? undefined : () => confirmDiscard(closeSheet)}
     >
       <View style={[surfaces.card, styles.excerpt]}>
-        <AppText preset="detail" numberOfLines={height < TALL_WINDOW_HEIGHT ? 2 : 4}>
+        <AppText preset="detail" numberOfLines={isShortWindow ? 2 : 4}>
           {excerpt}
         </AppText>
       </View>

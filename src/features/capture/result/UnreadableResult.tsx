@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { TerminalMessage } from '@/components/TerminalMessage';
 import { TopBar } from '@/components/TopBar';
+import { useIsShortWindow } from '@/lib/useIsShortWindow';
 import { colors } from '@/theme/colors';
 import { radii } from '@/theme/layout';
 
@@ -15,6 +16,7 @@ import type { Capture } from '../captureStore';
 /** OCR Result for a photo without text, or one on which recognition failed. */
 export function UnreadableResult({ capture, onRetake }: { capture: Capture; onRetake(): void }) {
   const { t } = useTranslation();
+  const photoHeight = useIsShortWindow() ? 64 : 128;
 
   const footer = (
     <BottomBar>
@@ -34,7 +36,13 @@ export function UnreadableResult({ capture, onRetake }: { capture: Capture; onRe
       <TerminalMessage
         title={t(capture.analysis ? 'result.noTextTitle' : 'errors.recognitionFailed.title')}
         detail={t('result.noTextDetail')}
-        illustration={<Image source={{ uri: capture.imageUri }} aria-hidden style={styles.photo} />}
+        illustration={
+          <Image
+            source={{ uri: capture.imageUri }}
+            aria-hidden
+            style={[styles.photo, { height: photoHeight }]}
+          />
+        }
       />
     </Screen>
   );
@@ -42,8 +50,8 @@ export function UnreadableResult({ capture, onRetake }: { capture: Capture; onRe
 
 const styles = StyleSheet.create({
   photo: {
-    width: 96,
-    height: 128,
+    aspectRatio: 3 / 4,
+    alignSelf: 'flex-start',
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.controlBorder,
