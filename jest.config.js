@@ -19,11 +19,13 @@ const sharedConfig = {
 };
 
 function createIntegrationProject(platform) {
+  const otherPlatform = platform === 'ios' ? 'android' : 'ios';
   return {
     ...sharedConfig,
     displayName: platform,
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
     testMatch: ['<rootDir>/test/integration/**/*.test.ts?(x)'],
+    testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.`],
     setupFilesAfterEnv: ['<rootDir>/test/support/setupIntegration.js'],
   };
 }

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, pressButton, selectText, swipeHighlight, typeText } from './support/actions';
+import { buildBook, buildHighlight, buildHighlights, EMMA, WALDEN } from '../support/records';
+import { openTab, pressButton, swipeHighlight, typeText } from './support/actions';
 import { launchApp, restartApp } from './support/app';
 import { device, setDeviceLanguage } from './support/device';
 import { listArchiveEntries, listSharedFileNames, readSharedText } from './support/exports';
@@ -12,24 +13,14 @@ import {
   launchLibrary,
   launchOcrResult,
   openBook,
+  openNoteSheet,
   pickBook,
   saveSelection,
 } from './support/flows';
-import {
-  buildBook,
-  buildHighlight,
-  buildHighlights,
-  EMMA,
-  readBooks,
-  readHighlights,
-  seedLibrary,
-  WALDEN,
-} from './support/library';
+import { BADLY_DONE, readBooks, readHighlights, seedLibrary, SIMPLIFY } from './support/library';
 import { FIRST_SENTENCE, PAGE_TEXT, SECOND_SENTENCE } from './support/pages';
 import { listLabels, queryButton, queryHeading, readToastTitle } from './support/queries';
 import { advanceTime } from './support/time';
-
-const EMMA_HIGHLIGHT = buildHighlight('badly-done', { bookId: EMMA.id, text: 'Badly done.' });
 
 async function leaveResultAndOpenWalden() {
   await pressButton('Done');
@@ -73,8 +64,7 @@ test('3. Offline capture and selection save', async () => {
 test('4. Save with a note', async () => {
   await launchOcrResult();
 
-  await selectText(SECOND_SENTENCE);
-  await pressButton('Save + Note');
+  await openNoteSheet(SECOND_SENTENCE);
   await typeText('Note', 'key idea');
   await pressButton('Save');
 
@@ -131,7 +121,7 @@ test('8. Markdown export', async () => {
 });
 
 test('9. ZIP export', async () => {
-  await seedLibrary([buildHighlight('simplify'), EMMA_HIGHLIGHT], [WALDEN, EMMA, buildBook('new')]);
+  await seedLibrary([SIMPLIFY, BADLY_DONE], [WALDEN, EMMA, buildBook('new')]);
   await launchApp();
 
   await pressButton('Export all');
@@ -151,13 +141,13 @@ test('10. Automatic language', async () => {
 });
 
 test('11. Cascade delete', async () => {
-  await launchBookDetail([...buildHighlights(5), EMMA_HIGHLIGHT]);
+  await launchBookDetail([...buildHighlights(5), BADLY_DONE]);
 
   await deleteBook();
 
   expect(queryButton(/^Walden,/)).not.toBeOnTheScreen();
   expect(readBooks()).toEqual([EMMA]);
-  expect(readHighlights()).toEqual([EMMA_HIGHLIGHT]);
+  expect(readHighlights()).toEqual([BADLY_DONE]);
   await pressButton('Export all');
   expect(listArchiveEntries()).toEqual(['Emma - J. Austen.md']);
 });

@@ -1,9 +1,11 @@
 import type { Highlight } from '@/data/schemas';
 
+import { WALDEN } from '../../support/records';
 import { openTab, pressButton, pressControl, selectText, typeText } from './actions';
 import { launchApp } from './app';
-import { seedSettings } from './device';
-import { seedLibrary, WALDEN } from './library';
+import { device, seedSettings } from './device';
+import { seedLibrary } from './library';
+import { SEARCH_LABEL } from './queries';
 
 export function openBook(title: string) {
   return pressButton(new RegExp(`^${title},`));
@@ -61,4 +63,38 @@ export async function launchCamera(highlights: Highlight[] = []) {
 export async function launchOcrResult(highlights: Highlight[] = []) {
   await launchCamera(highlights);
   await pressButton('Capture page');
+}
+
+export async function launchHighlightEdit(highlight: Highlight) {
+  await launchBookDetail([highlight]);
+  await pressButton(new RegExp(highlight.text));
+}
+
+/** Starts in OCR Result. */
+export async function openNoteSheet(passage: string) {
+  await selectText(passage);
+  await pressButton('Save + Note');
+}
+
+/** Starts in Settings. */
+export async function chooseSetting(rowLabel: string, choice: string) {
+  await pressButton(new RegExp(`^${rowLabel},`));
+  await pressControl('radio', new RegExp(`^${choice}`));
+}
+
+/** Starts in Settings. */
+export async function deleteAllData() {
+  await pressButton('Delete all data');
+  await typeText('Type DELETE to confirm', 'DELETE');
+  await pressButton('Delete');
+}
+
+/** Starts in Settings, and ends on the summary or on the refusal. */
+export async function pickBackup(content: string | Uint8Array) {
+  device.pickers.documentBytes = new Uint8Array(Buffer.from(content));
+  await pressButton('Restore from backup');
+}
+
+export function searchLibrary(text: string) {
+  return typeText(SEARCH_LABEL, text);
 }

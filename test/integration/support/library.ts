@@ -2,15 +2,15 @@ import { openLibrary } from '@/data/openLibrary';
 import type { Book, Highlight } from '@/data/schemas';
 
 import { createWasmConnection } from '../../../dev/services/createWasmConnection';
-import { EMMA, WALDEN } from '../../unit/data/support/records';
+import { buildHighlight, EMMA, WALDEN } from '../../support/records';
 import { restoreSilently } from '../../unit/data/support/repositories';
 import { device } from './device';
 
-export { buildBook, buildHighlight, buildHighlights } from '../../unit/data/support/records';
-export { EMMA, WALDEN };
-
 /** The local time at which every test starts. */
 export const NOW = new Date(2027, 0, 10, 12).getTime();
+
+export const SIMPLIFY = buildHighlight('simplify', { text: 'Simplify, simplify.' });
+export const BADLY_DONE = buildHighlight('badly-done', { bookId: EMMA.id, text: 'Badly done.' });
 
 /** Takes effect at the next launch. */
 export async function seedLibrary(highlights: Highlight[] = [], books: Book[] = [WALDEN, EMMA]) {
@@ -19,8 +19,7 @@ export async function seedLibrary(highlights: Highlight[] = [], books: Book[] = 
 }
 
 function selectRecords<Row>(sql: string): Row[] {
-  // The rows come from outside Jest's realm, so they are copied for `toEqual`.
-  return Array.from(device.database.selectObjects(sql), (row) => ({ ...row }) as Row);
+  return device.database.selectObjects(sql);
 }
 
 /** The stored books, by title. */
@@ -31,4 +30,9 @@ export function readBooks(): Book[] {
 /** The stored highlights, oldest first. */
 export function readHighlights(): Highlight[] {
   return selectRecords('SELECT * FROM highlights ORDER BY createdAt, id');
+}
+
+/** The page of each stored highlight, oldest first. */
+export function readPages() {
+  return readHighlights().map(({ page }) => page);
 }

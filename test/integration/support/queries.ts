@@ -3,6 +3,9 @@ import type { ReactTestInstance } from 'react-test-renderer';
 
 export type Name = string | RegExp;
 
+export const SEARCH_LABEL = 'Search books and highlights';
+export const PAGE_RANGE_MESSAGE = 'Enter a whole page number from 1 to 99,999.';
+
 export function getButton(name: Name) {
   return screen.getByRole('button', { name });
 }
@@ -40,4 +43,12 @@ export function readToast(): string[] {
 
 export function readToastTitle(): string | undefined {
   return readToast()[0];
+}
+
+export function getThumbnailUri(): string {
+  return screen.getByTestId('photo-thumbnail').props.source.uri;
+}
+
+export function queryScanlines() {
+  return screen.queryByTestId('scanlines', { includeHiddenElements: true });
 }

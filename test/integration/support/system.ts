@@ -1,12 +1,17 @@
-import { AccessibilityInfo, AppState, DeviceEventEmitter, TextInput } from 'react-native';
-import type { AppStateStatus } from 'react-native';
+import {
+  AccessibilityInfo,
+  AppState,
+  DeviceEventEmitter,
+  TextInput,
+  type AppStateStatus,
+} from 'react-native';
 
 import { runAndSettle } from './time';
 
 /** The native command that moves a text input's selection. React Native's mock lacks it. */
 export const setNativeSelection = jest.fn();
 
-function subscribeToEvent(eventName: string, listener: (value: never) => void) {
+function subscribeToEvent<Value>(eventName: string, listener: (value: Value) => void) {
   return DeviceEventEmitter.addListener(`system:${eventName}`, listener);
 }
 
