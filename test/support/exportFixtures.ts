@@ -1,12 +1,11 @@
 import { runInThisContext } from 'node:vm';
 
 import type { LibrarySnapshot } from '@/data/LibraryRepository';
-import type { Book, Highlight } from '@/data/schemas';
 
 import { FakeExporter } from '../fakes/FakeExporter';
 import { FakeFileService } from '../fakes/FakeFileService';
 import { InMemoryLibraryRepository } from '../fakes/InMemoryLibraryRepository';
-import { buildHighlightInput } from '../unit/data/support/records';
+import { WALDEN } from './records';
 
 export const EXPORT_OPTIONS = {
   includeNotes: true,
@@ -17,13 +16,7 @@ export const EXPORT_OPTIONS = {
 /** 10 January at 18:30 in Los Angeles, which is already 11 January in UTC. */
 export const LOS_ANGELES_EVENING = new Date('2027-01-10T18:30:00-08:00');
 
-export function buildBook(fields: Partial<Book> = {}): Book {
-  return { id: 'walden', title: 'Walden', author: '', createdAt: 1, updatedAt: 1, ...fields };
-}
-
-export function buildHighlight(fields: Partial<Highlight> = {}): Highlight {
-  return { id: 'simplify', ...buildHighlightInput(), createdAt: 1, updatedAt: 1, ...fields };
-}
+export const ANONYMOUS_WALDEN = { ...WALDEN, author: '' };
 
 export async function createExportDependencies(snapshot: LibrarySnapshot) {
   const repository = new InMemoryLibraryRepository();

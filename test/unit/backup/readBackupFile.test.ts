@@ -2,7 +2,7 @@ import { MAX_BACKUP_BYTE_COUNT } from '@/features/backup/backupFormat';
 import { readBackupFile } from '@/features/backup/readBackupFile';
 
 import { FakeFileService } from '../../fakes/FakeFileService';
-import { buildHighlight } from '../../support/exportFixtures';
+import { buildHighlight, buildHighlights } from '../../support/records';
 import { readBackupContent, VERSION_1_TEXT } from './backupFixtures';
 
 const backup = JSON.parse(VERSION_1_TEXT);
@@ -42,7 +42,7 @@ describe('accepted files', () => {
 
   describe('a file of several chunks', () => {
     const highlights = Array.from({ length: 20 }, (_, index) =>
-      buildHighlight({ id: `id-${index}`, bookId: backup.books[0].id, text: '😀'.repeat(10_000) }),
+      buildHighlight(`id-${index}`, { bookId: backup.books[0].id, text: '😀'.repeat(10_000) }),
     );
     const text = JSON.stringify({ ...backup, highlights });
 
@@ -158,6 +158,18 @@ describe('refused files', () => {
     ).rejects.toMatchObject({
       code: 'backupInvalidField',
       values: { path: `${field}[2].id` },
+    });
+  });
+
+  test('an invalid highlight in a later batch, by its index in the file', async () => {
+    const highlights = buildHighlights(600, { bookId: backup.books[0].id });
+    highlights[512].page = 0;
+
+    await expect(
+      readBackupContent(JSON.stringify({ ...backup, highlights })),
+    ).rejects.toMatchObject({
+      code: 'backupInvalidField',
+      values: { path: 'highlights[512].page' },
     });
   });
 

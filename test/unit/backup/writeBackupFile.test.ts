@@ -3,19 +3,19 @@ import { MAX_BACKUP_BYTE_COUNT } from '@/features/backup/backupFormat';
 import { writeBackupFile } from '@/features/backup/writeBackupFile';
 
 import {
-  buildBook,
-  buildHighlight,
+  ANONYMOUS_WALDEN,
   createExportDependencies,
   LOS_ANGELES_EVENING,
   runInLosAngeles,
 } from '../../support/exportFixtures';
+import { buildHighlight } from '../../support/records';
 import { readBackupContent, sortSnapshot, VERSION_1_TEXT } from './backupFixtures';
 
 function buildLibrary(highlightCount: number) {
   const highlights = Array.from({ length: highlightCount }, (_, index) =>
-    buildHighlight({ id: `id-${index}` }),
+    buildHighlight(`id-${index}`),
   );
-  return { books: [buildBook()], highlights };
+  return { books: [ANONYMOUS_WALDEN], highlights };
 }
 
 function writeBackup(dependencies, onProgress = () => {}) {
@@ -74,7 +74,7 @@ test('refuses a library whose backup would exceed the size limit', async () => {
   const dependencies = await createExportDependencies(buildLibrary(1));
   jest
     .spyOn(dependencies.repository, 'listHighlights')
-    .mockResolvedValue(new Array(highlightCount).fill(buildHighlight({ text })));
+    .mockResolvedValue(new Array(highlightCount).fill(buildHighlight('first', { text })));
   jest.spyOn(dependencies.exporter, 'appendBytes').mockResolvedValue();
 
   await expect(writeBackup(dependencies)).rejects.toMatchObject({
@@ -88,7 +88,7 @@ test('refuses a stored record that restore would refuse', async () => {
   const dependencies = await createExportDependencies(buildLibrary(1));
   jest
     .spyOn(dependencies.repository, 'listHighlights')
-    .mockResolvedValue([buildHighlight({ page: 0 })]);
+    .mockResolvedValue([buildHighlight('first', { page: 0 })]);
 
   await expect(writeBackup(dependencies)).rejects.toMatchObject({ issues: [{ path: ['page'] }] });
   expect(dependencies.files.contents.size).toBe(0);

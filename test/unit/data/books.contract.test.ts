@@ -3,7 +3,7 @@ import { ZodError } from 'zod';
 import type { LibraryRepository } from '@/data/LibraryRepository';
 import { DuplicateBookError } from '@/lib/errors';
 
-import { buildBook, buildHighlight, getIds, setTime, WALDEN } from './support/records';
+import { buildBook, buildHighlight, getIds, setTime, WALDEN } from '../../support/records';
 import { REPOSITORY_FACTORIES, restoreSilently, seedLibrary } from './support/repositories';
 
 describe.each(REPOSITORY_FACTORIES)('%s', (_name, openRepository) => {

@@ -13,7 +13,7 @@ import {
   buildHighlightInput,
   buildHighlights,
   WALDEN,
-} from './support/records';
+} from '../../support/records';
 import { restoreSilently, seedLibrary } from './support/repositories';
 
 type Write = (repository: LibraryRepository) => Promise<unknown>;

@@ -2,7 +2,13 @@ import { ZodError } from 'zod';
 
 import type { LibraryRepository } from '@/data/LibraryRepository';
 
-import { buildHighlight, buildHighlightInput, getIds, setTime } from './support/records';
+import {
+  buildHighlight,
+  buildHighlightInput,
+  buildHighlights,
+  getIds,
+  setTime,
+} from '../../support/records';
 import { REPOSITORY_FACTORIES, seedLibrary } from './support/repositories';
 
 describe.each(REPOSITORY_FACTORIES)('%s', (_name, openRepository) => {
@@ -128,6 +134,16 @@ describe.each(REPOSITORY_FACTORIES)('%s', (_name, openRepository) => {
       await seedLibrary(repository, highlights);
 
       expect(getIds(await repository.listHighlights('walden'))).toEqual(expected);
+    });
+
+    test('listHighlights returns all of a book that takes several reads', async () => {
+      const highlights = buildHighlights(5_001).map((highlight, index) => ({
+        ...highlight,
+        page: index + 1,
+      }));
+      await seedLibrary(repository, highlights.toReversed());
+
+      expect(getIds(await repository.listHighlights('walden'))).toEqual(getIds(highlights));
     });
 
     test('listCaptureHighlights returns the given captures across books, oldest first', async () => {

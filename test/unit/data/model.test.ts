@@ -4,7 +4,7 @@ import uuid from 'react-native-uuid';
 import type { LibraryRepository } from '@/data/LibraryRepository';
 
 import { InMemoryLibraryRepository } from '../../fakes/InMemoryLibraryRepository';
-import { setTime } from './support/records';
+import { setTime } from '../../support/records';
 import { openSqlRepository, readSnapshot, seedLibrary } from './support/repositories';
 
 type Call = [method: keyof LibraryRepository, ...parameters: unknown[]];

@@ -7,8 +7,8 @@ import { openLibrary } from '@/data/openLibrary';
 
 import { createWasmConnection } from '../../../dev/services/createWasmConnection';
 import { openDatabase } from '../../support/openDatabase';
+import { buildHighlightInput, buildHighlights, WALDEN } from '../../support/records';
 import { openDatabaseFile, readDatabaseFile } from './support/databaseFile';
-import { buildHighlightInput, buildHighlights, WALDEN } from './support/records';
 import { readSnapshot, seedLibrary } from './support/repositories';
 
 const FIXTURE_DIRECTORY = join(__dirname, '../../fixtures');

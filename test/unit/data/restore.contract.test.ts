@@ -1,6 +1,6 @@
 import type { LibraryRepository } from '@/data/LibraryRepository';
 
-import { buildBook, buildHighlight, buildHighlights, EMMA, WALDEN } from './support/records';
+import { buildBook, buildHighlight, buildHighlights, EMMA, WALDEN } from '../../support/records';
 import { readSnapshot, REPOSITORY_FACTORIES, restoreSilently } from './support/repositories';
 
 const NO_CHANGES = {

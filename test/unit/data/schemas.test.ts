@@ -1,6 +1,6 @@
 import { highlightSchema, pageFieldSchema } from '@/data/schemas';
 
-import { buildHighlight } from './support/records';
+import { buildHighlight } from '../../support/records';
 
 describe('pageFieldSchema', () => {
   test.each([

@@ -1,6 +1,6 @@
 import type { LibraryRepository } from '@/data/LibraryRepository';
 
-import { buildHighlight, buildHighlightInput, getIds } from './support/records';
+import { buildHighlight, buildHighlightInput, getIds } from '../../support/records';
 import { REPOSITORY_FACTORIES, seedLibrary } from './support/repositories';
 
 describe.each(REPOSITORY_FACTORIES)('%s', (_name, openRepository) => {

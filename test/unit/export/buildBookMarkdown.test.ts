@@ -8,21 +8,25 @@ import { parse as parseYaml } from 'yaml';
 import { buildBookMarkdown } from '@/features/export/buildBookMarkdown';
 
 import {
-  buildBook,
-  buildHighlight,
+  ANONYMOUS_WALDEN,
   EXPORT_OPTIONS,
   LOS_ANGELES_EVENING,
   runInLosAngeles,
 } from '../../support/exportFixtures';
+import { buildHighlight } from '../../support/records';
 import { parseExport } from './parseExport';
 
 function exportHighlights(highlightFields, options = {}) {
-  const highlights = highlightFields.map((fields) => buildHighlight(fields));
-  return buildBookMarkdown(buildBook(), highlights, { ...EXPORT_OPTIONS, ...options });
+  const highlights = highlightFields.map((fields, index) => buildHighlight(`id-${index}`, fields));
+  return buildBookMarkdown(ANONYMOUS_WALDEN, highlights, { ...EXPORT_OPTIONS, ...options });
 }
 
 function exportBook(bookFields) {
-  return buildBookMarkdown(buildBook(bookFields), [buildHighlight()], EXPORT_OPTIONS);
+  return buildBookMarkdown(
+    { ...ANONYMOUS_WALDEN, ...bookFields },
+    [buildHighlight('first')],
+    EXPORT_OPTIONS,
+  );
 }
 
 function parseBlocksAfterHeading(markdown) {
@@ -36,10 +40,10 @@ function listExcerpts(markdown) {
 
 describe('layout', () => {
   test('writes front matter, a heading and blocks separated by blank lines', () => {
-    const book = buildBook({ author: 'H. Thoreau' });
+    const book = { ...ANONYMOUS_WALDEN, author: 'H. Thoreau' };
     const highlights = [
-      buildHighlight({ text: 'One.\n\nTwo.', note: 'key idea', page: 12 }),
-      buildHighlight({ id: 'second', text: 'Three.' }),
+      buildHighlight('first', { text: 'One.\n\nTwo.', note: 'key idea', page: 12 }),
+      buildHighlight('second', { text: 'Three.' }),
     ];
 
     expect(buildBookMarkdown(book, highlights, EXPORT_OPTIONS)).toBe(`---
@@ -90,9 +94,12 @@ key idea
   });
 
   test("leaves the caller's array in its order", () => {
-    const highlights = [buildHighlight({ page: 2 }), buildHighlight({ page: 1 })];
+    const highlights = [
+      buildHighlight('first', { page: 2 }),
+      buildHighlight('second', { page: 1 }),
+    ];
 
-    buildBookMarkdown(buildBook(), highlights, EXPORT_OPTIONS);
+    buildBookMarkdown(ANONYMOUS_WALDEN, highlights, EXPORT_OPTIONS);
 
     expect(highlights.map(({ page }) => page)).toEqual([2, 1]);
   });

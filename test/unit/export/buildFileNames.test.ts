@@ -2,15 +2,22 @@ import fc from 'fast-check';
 
 import { buildFileNames } from '@/features/export/buildFileNames';
 
-import { buildBook } from '../../support/exportFixtures';
+import { ANONYMOUS_WALDEN } from '../../support/exportFixtures';
 
 /** The first title belongs to the oldest book. */
 function buildBooks(titles: string[]) {
-  return titles.map((title, index) => buildBook({ id: `book-${index}`, title, createdAt: index }));
+  return titles.map((title, index) => ({
+    ...ANONYMOUS_WALDEN,
+    id: `book-${index}`,
+    title,
+    createdAt: index,
+  }));
 }
 
 test('joins the title and the author', () => {
-  expect(buildFileNames([buildBook({ author: 'H. Thoreau' })])).toEqual(['Walden - H. Thoreau.md']);
+  expect(buildFileNames([{ ...ANONYMOUS_WALDEN, author: 'H. Thoreau' }])).toEqual([
+    'Walden - H. Thoreau.md',
+  ]);
 });
 
 test.each([

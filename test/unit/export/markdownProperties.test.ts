@@ -8,7 +8,8 @@ import { parse as parseYaml } from 'yaml';
 
 import { buildBookMarkdown } from '@/features/export/buildBookMarkdown';
 
-import { buildBook, buildHighlight, EXPORT_OPTIONS } from '../../support/exportFixtures';
+import { ANONYMOUS_WALDEN, EXPORT_OPTIONS } from '../../support/exportFixtures';
+import { buildHighlight } from '../../support/records';
 import { parseExport } from './parseExport';
 
 const RUN_OPTIONS = { seed: 1984, numRuns: 2000 };
@@ -31,8 +32,8 @@ const savedText = fc
   .filter((text) => text !== '' && !text.includes('\0') && !text.includes('\r'));
 
 function exportBook(bookFields, highlightFields = {}) {
-  const highlights = [buildHighlight(highlightFields)];
-  return buildBookMarkdown(buildBook(bookFields), highlights, EXPORT_OPTIONS);
+  const highlights = [buildHighlight('first', highlightFields)];
+  return buildBookMarkdown({ ...ANONYMOUS_WALDEN, ...bookFields }, highlights, EXPORT_OPTIONS);
 }
 
 test('an excerpt renders as one blockquote with the saved text', () => {

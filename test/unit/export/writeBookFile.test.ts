@@ -2,14 +2,14 @@ import { buildBookMarkdown } from '@/features/export/buildBookMarkdown';
 import { writeBookFile } from '@/features/export/writeBookFile';
 
 import {
-  buildBook,
-  buildHighlight,
+  ANONYMOUS_WALDEN,
   createExportDependencies,
   EXPORT_OPTIONS,
 } from '../../support/exportFixtures';
+import { buildHighlight, buildHighlights } from '../../support/records';
 
-const book = buildBook({ title: 'Why?', createdAt: 2 });
-const highlights = [buildHighlight({ text: 'Война 😀', note: 'key idea', page: 12 })];
+const book = { ...ANONYMOUS_WALDEN, title: 'Why?', createdAt: 2 };
+const highlights = [buildHighlight('first', { text: 'Война 😀', note: 'key idea', page: 12 })];
 const library = { books: [book], highlights };
 
 test("writes the book's Markdown as UTF-8", async () => {
@@ -24,7 +24,7 @@ test("writes the book's Markdown as UTF-8", async () => {
 });
 
 test('takes a name that is unique in the whole library', async () => {
-  const olderBook = buildBook({ id: 'older', title: 'Why*', createdAt: 1 });
+  const olderBook = { ...ANONYMOUS_WALDEN, id: 'older', title: 'Why*', createdAt: 1 };
   const dependencies = await createExportDependencies({ books: [olderBook, book], highlights });
 
   const file = await writeBookFile(dependencies, book.id, EXPORT_OPTIONS);
@@ -58,4 +58,18 @@ test('reports the full disk even if deleting the partial file fails', async () =
   await expect(writeBookFile(dependencies, book.id, EXPORT_OPTIONS)).rejects.toMatchObject({
     code: 'diskFull',
   });
+});
+
+test('writes every highlight of a book that takes several parts and writes', async () => {
+  const text = 'Война'.repeat(100);
+  const dependencies = await createExportDependencies({
+    books: [book],
+    highlights: buildHighlights(600, { text }),
+  });
+
+  const file = await writeBookFile(dependencies, book.id, EXPORT_OPTIONS);
+
+  const markdown = new TextDecoder().decode(dependencies.files.getBytes(file.uri));
+  const body = markdown.slice(markdown.indexOf('> '));
+  expect(body).toBe(`${new Array(600).fill(`> ${text}`).join('\n\n---\n\n')}\n`);
 });

@@ -4,22 +4,23 @@ import { buildBookMarkdown } from '@/features/export/buildBookMarkdown';
 import { writeLibraryArchive } from '@/features/export/writeLibraryArchive';
 
 import {
-  buildBook,
-  buildHighlight,
+  ANONYMOUS_WALDEN,
   createExportDependencies,
   EXPORT_OPTIONS,
   LOS_ANGELES_EVENING,
   runInLosAngeles,
 } from '../../support/exportFixtures';
+import { buildHighlight } from '../../support/records';
 
 /** One highlight per book, whose text is the book's id. The first title is the oldest book's. */
 function buildLibrary(titles: string[]) {
-  const books = titles.map((title, index) =>
-    buildBook({ id: `book-${index}`, title, createdAt: index }),
-  );
-  const highlights = books.map(({ id }) =>
-    buildHighlight({ id: `in-${id}`, bookId: id, text: id }),
-  );
+  const books = titles.map((title, index) => ({
+    ...ANONYMOUS_WALDEN,
+    id: `book-${index}`,
+    title,
+    createdAt: index,
+  }));
+  const highlights = books.map(({ id }) => buildHighlight(`in-${id}`, { bookId: id, text: id }));
   return { books, highlights };
 }
 
@@ -64,11 +65,18 @@ describe('content', () => {
   });
 
   test('keeps an emoji at UTF-16 offset 16,383 intact', async () => {
-    const book = buildBook();
-    const probe = buildBookMarkdown(book, [buildHighlight({ text: '😀' })], EXPORT_OPTIONS);
+    const book = ANONYMOUS_WALDEN;
+    const probe = buildBookMarkdown(
+      book,
+      [buildHighlight('first', { text: '😀' })],
+      EXPORT_OPTIONS,
+    );
     const text = `${'a'.repeat(16_383 - probe.indexOf('😀'))}😀`;
 
-    const entries = await exportEntries({ books: [book], highlights: [buildHighlight({ text })] });
+    const entries = await exportEntries({
+      books: [book],
+      highlights: [buildHighlight('first', { text })],
+    });
 
     expect(entries['Walden.md'].indexOf('😀')).toBe(16_383);
   });

@@ -5,7 +5,7 @@ import type { Highlight } from '@/data/schemas';
 import { createWasmConnection } from '../../../../dev/services/createWasmConnection';
 import { InMemoryLibraryRepository } from '../../../fakes/InMemoryLibraryRepository';
 import { openDatabase } from '../../../support/openDatabase';
-import { EMMA, WALDEN } from './records';
+import { EMMA, WALDEN } from '../../../support/records';
 
 export async function openSqlRepository(): Promise<LibraryRepository> {
   return openLibrary(createWasmConnection(await openDatabase()));
