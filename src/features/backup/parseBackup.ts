@@ -1,9 +1,13 @@
 import { z } from 'zod';
 
-import type { LibrarySnapshot } from '@/data/LibraryRepository';
+import type { LibrarySnapshot, ProgressListener } from '@/data/LibraryRepository';
+import { processInBatches } from '@/data/processInBatches';
 import { AppError } from '@/lib/errors';
 
 import { BACKUP_FORMAT, BACKUP_VERSION, backupSchema } from './backupFormat';
+
+const headerSchema = backupSchema.pick({ format: true, version: true }).loose();
+const listSchema = z.array(z.unknown());
 
 function parseJson(text: string): unknown {
   try {
@@ -32,6 +36,32 @@ function convertIssue({ path, code, input, message }: z.core.$ZodIssue): AppErro
   return createFieldError(path, message);
 }
 
+/** `path` locates `value` in the file. */
+function parseValue<Value>(schema: z.ZodType<Value>, value: unknown, path: PropertyKey[]): Value {
+  const result = schema.safeParse(value, { reportInput: true });
+  if (result.success) return result.data;
+  const issue = result.error.issues[0] as z.core.$ZodIssue;
+  throw convertIssue({ ...issue, path: [...path, ...issue.path] });
+}
+
+/** Validates `backup[field]` in time slices. */
+async function parseRecords<Item>(
+  { element }: z.ZodArray<z.ZodType<Item>>,
+  backup: Record<string, unknown>,
+  field: keyof LibrarySnapshot,
+  onProgress?: ProgressListener,
+): Promise<Item[]> {
+  const records: Item[] = [];
+  await processInBatches(
+    parseValue(listSchema, backup[field], [field]),
+    (batch) => {
+      for (const value of batch) records.push(parseValue(element, value, [field, records.length]));
+    },
+    onProgress,
+  );
+  return records;
+}
+
 function collectUniqueIds(snapshot: LibrarySnapshot, field: keyof LibrarySnapshot): Set<string> {
   const ids = new Set<string>();
   snapshot[field].forEach(({ id }, index) => {
@@ -51,10 +81,19 @@ function checkReferences(snapshot: LibrarySnapshot): void {
   });
 }
 
-/** Validates the whole backup, and throws an `AppError` for its first problem. */
-export function parseBackup(text: string): LibrarySnapshot {
-  const result = backupSchema.safeParse(parseJson(text), { reportInput: true });
-  if (!result.success) throw convertIssue(result.error.issues[0] as z.core.$ZodIssue);
-  checkReferences(result.data);
-  return result.data;
+/** Validates the whole backup, and rejects with an `AppError` for its first problem. */
+export async function parseBackup(
+  text: string,
+  onProgress: ProgressListener,
+): Promise<LibrarySnapshot> {
+  // The header comes first, so the records of an unknown format are never examined.
+  const backup = parseValue(headerSchema, parseJson(text), []);
+  const { books, highlights } = backupSchema.shape;
+  const snapshot = {
+    books: await parseRecords(books, backup, 'books'),
+    highlights: await parseRecords(highlights, backup, 'highlights', onProgress),
+  };
+  checkReferences(snapshot);
+  onProgress(1);
+  return snapshot;
 }

@@ -10,6 +10,8 @@ import { MAX_BACKUP_BYTE_COUNT, MAX_BACKUP_MEGABYTES } from './backupFormat';
 import { parseBackup } from './parseBackup';
 
 const CHUNK_BYTE_COUNT = 128 * 1024;
+/** The part of the progress that reading takes. Validation takes the rest. */
+const READ_SHARE = 0.5;
 
 type Decoder = InstanceType<typeof TextDecoder>;
 
@@ -68,5 +70,6 @@ export async function readBackupFile(
     const message = `byteCount ${document.byteCount} is above ${MAX_BACKUP_BYTE_COUNT}.`;
     throw new AppError('backupTooLarge', message, { limitMegabytes: MAX_BACKUP_MEGABYTES });
   }
-  return parseBackup(await readText(files, document, onProgress));
+  const text = await readText(files, document, (fraction) => onProgress(fraction * READ_SHARE));
+  return parseBackup(text, (fraction) => onProgress(READ_SHARE + fraction * (1 - READ_SHARE)));
 }
