@@ -4,9 +4,13 @@ const SLICE_MILLISECONDS = 8;
 export class TimeSlicer {
   private sliceStartTime = Date.now();
 
+  isDue(): boolean {
+    return Date.now() - this.sliceStartTime >= SLICE_MILLISECONDS;
+  }
+
   /** Waits for a timer, because promises and React Native's `setImmediate` are microtasks. */
   async yieldIfDue(): Promise<void> {
-    if (Date.now() - this.sliceStartTime < SLICE_MILLISECONDS) return;
+    if (!this.isDue()) return;
     await new Promise((resolve) => setTimeout(resolve, 0));
     this.sliceStartTime = Date.now();
   }

@@ -1,5 +1,9 @@
 import JSZip from 'jszip';
 
+import type { TimeSlicer } from '@/lib/TimeSlicer';
+
+import { concatenateChunks } from './byteChunks';
+
 const MILLISECONDS_PER_MINUTE = 60_000;
 
 /** ZIP stores local time, but jszip writes the UTC fields of the date that it is given. */
@@ -7,14 +11,8 @@ function shiftToLocalTime(date: Date): Date {
   return new Date(date.getTime() - date.getTimezoneOffset() * MILLISECONDS_PER_MINUTE);
 }
 
-function concatenateBytes(chunks: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((total, chunk) => total + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
+function waitForImmediate(): Promise<void> {
+  return new Promise((resolve) => setImmediate(resolve));
 }
 
 /**
@@ -27,10 +25,15 @@ function concatenateBytes(chunks: Uint8Array[]): Uint8Array {
 export class ZipEncoder {
   private readonly contentResolvers: ((content: Uint8Array) => void)[] = [];
   private readonly outputChunks: Uint8Array[] = [];
+  private readonly stream: JSZip.JSZipStreamHelper<Uint8Array>;
   private readonly completion: Promise<void>;
-  private notifyOutput?: () => void;
+  private error?: Error;
 
-  constructor(entryNames: string[], modifiedAt: Date) {
+  constructor(
+    entryNames: string[],
+    modifiedAt: Date,
+    private readonly slicer: TimeSlicer,
+  ) {
     const zip = new JSZip();
     const date = shiftToLocalTime(modifiedAt);
     for (const name of entryNames) {
@@ -39,17 +42,15 @@ export class ZipEncoder {
     }
 
     // `streamFiles` stays off: Java's ZipInputStream rejects an uncompressed entry without a size.
-    const stream = zip.generateInternalStream({ type: 'uint8array', compression: 'STORE' });
+    this.stream = zip.generateInternalStream({ type: 'uint8array', compression: 'STORE' });
     // The stream has its own references. Those of `zip` would keep finished entries in memory.
     for (const name of entryNames) zip.remove(name);
 
-    stream.on('data', (chunk) => {
-      this.outputChunks.push(chunk);
-      this.notifyOutput?.();
-    });
+    this.stream.on('data', (chunk) => this.outputChunks.push(chunk));
     this.completion = new Promise((resolve, reject) => {
-      stream.on('end', resolve).on('error', reject).resume();
+      this.stream.on('end', resolve).on('error', reject).resume();
     });
+    this.completion.catch((error: Error) => (this.error = error));
   }
 
   /**
@@ -60,11 +61,13 @@ export class ZipEncoder {
     const resolveContent = this.contentResolvers.shift();
     if (resolveContent === undefined) throw new Error('More entries than entryNames were encoded.');
 
-    await new Promise<void>((resolve, reject) => {
-      this.notifyOutput = resolve;
-      this.completion.catch(reject);
-      resolveContent(content);
-    });
+    resolveContent(content);
+    // jszip emits an entry only after it has computed the checksum, 16 KB per `setImmediate`.
+    while (this.outputChunks.length === 0) {
+      await waitForImmediate();
+      if (this.error) throw this.error;
+      if (this.slicer.isDue()) await this.yieldWithStreamPaused();
+    }
     return this.takeOutput();
   }
 
@@ -74,7 +77,16 @@ export class ZipEncoder {
     return this.takeOutput();
   }
 
+  /** On a phone `setImmediate` is a microtask, so a running stream would hold back the timer. */
+  private async yieldWithStreamPaused(): Promise<void> {
+    this.stream.pause();
+    await this.slicer.yieldIfDue();
+    this.stream.resume();
+    // Resuming takes one `setImmediate` itself. Pausing again right after it would make no progress.
+    await waitForImmediate();
+  }
+
   private takeOutput(): Uint8Array {
-    return concatenateBytes(this.outputChunks.splice(0));
+    return concatenateChunks(this.outputChunks.splice(0));
   }
 }

@@ -6,6 +6,8 @@ import { escapeExcerpt, escapeHeading, escapeNote } from './escapeMarkdown';
 import type { ExportOptions } from './types';
 
 const AFTER_LAST_PAGE = LIMITS.maxPage + 1;
+const HIGHLIGHTS_PER_PART = 250;
+const SECTION_SEPARATOR = '\n\n---\n\n';
 
 /** Characters that JSON leaves raw, but that YAML forbids or, in version 1.1, reads as a break. */
 const YAML_UNPRINTABLE = /[\u007f-\u009f\u2028\u2029\ufeff\ufffe\uffff]/g;
@@ -41,16 +43,30 @@ function buildHighlightSection({ text, note, page }: Highlight, options: ExportO
   return blocks.join('\n\n');
 }
 
+/** Yields the text of `buildBookMarkdown` in parts, so that the caller can pause between them. */
+export function* generateMarkdownParts(
+  book: Book,
+  highlights: Highlight[],
+  options: ExportOptions,
+): Generator<string> {
+  const frontMatter = buildFrontMatter(book, highlights.length, options.exportedAt);
+  yield `${frontMatter}\n\n# ${escapeHeading(book.title)}\n\n`;
+
+  const sortedHighlights = [...highlights].sort(compareByPage);
+  for (let start = 0; start < sortedHighlights.length; start += HIGHLIGHTS_PER_PART) {
+    const sections = sortedHighlights
+      .slice(start, start + HIGHLIGHTS_PER_PART)
+      .map((highlight) => buildHighlightSection(highlight, options));
+    yield (start === 0 ? '' : SECTION_SEPARATOR) + sections.join(SECTION_SEPARATOR);
+  }
+  yield '\n';
+}
+
 /** Writes numbered highlights in page order, and then the others, oldest first. */
 export function buildBookMarkdown(
   book: Book,
   highlights: Highlight[],
   options: ExportOptions,
 ): string {
-  const frontMatter = buildFrontMatter(book, highlights.length, options.exportedAt);
-  const body = [...highlights]
-    .sort(compareByPage)
-    .map((highlight) => buildHighlightSection(highlight, options))
-    .join('\n\n---\n\n');
-  return `${frontMatter}\n\n# ${escapeHeading(book.title)}\n\n${body}\n`;
+  return Array.from(generateMarkdownParts(book, highlights, options)).join('');
 }

@@ -1,8 +1,10 @@
 import { AppError } from '@/lib/errors';
+import { TimeSlicer } from '@/lib/TimeSlicer';
 import type { ExportedFile } from '@/services/Exporter';
 import { writeCacheFile } from '@/services/writeCacheFile';
 
-import { buildBookMarkdown } from './buildBookMarkdown';
+import { appendInChunks } from './byteChunks';
+import { encodeBookMarkdown } from './encodeBookMarkdown';
 import { listNamedBooks } from './listNamedBooks';
 import type { ExportDependencies, ExportOptions } from './types';
 
@@ -16,8 +18,10 @@ export async function writeBookFile(
   const book = books.find(({ id }) => id === bookId);
   if (book === undefined) throw new AppError('bookNotFound', `No book has the id ${bookId}.`);
 
-  const highlights = await dependencies.repository.listHighlights(bookId);
-  const bytes = new TextEncoder().encode(buildBookMarkdown(book, highlights, options));
+  const slicer = new TimeSlicer();
+  const bytes = await encodeBookMarkdown(dependencies.repository, book, options, slicer);
   const file = { name: book.fileName, mimeType: 'text/markdown' };
-  return writeCacheFile(dependencies, file, (appendBytes) => appendBytes(bytes));
+  return writeCacheFile(dependencies, file, (appendBytes) =>
+    appendInChunks(appendBytes, bytes, slicer),
+  );
 }

@@ -4,7 +4,8 @@ import { TimeSlicer } from '@/lib/TimeSlicer';
 import type { ExportedFile } from '@/services/Exporter';
 import { writeCacheFile, type AppendBytes } from '@/services/writeCacheFile';
 
-import { buildBookMarkdown } from './buildBookMarkdown';
+import { appendInChunks } from './byteChunks';
+import { encodeBookMarkdown } from './encodeBookMarkdown';
 import { listNamedBooks } from './listNamedBooks';
 import type { ExportDependencies, ExportOptions } from './types';
 import { ZipEncoder } from './ZipEncoder';
@@ -27,17 +28,13 @@ export async function writeLibraryArchive(
   async function writeEntries(appendBytes: AppendBytes): Promise<void> {
     await slicer.yieldIfDue();
     const fileNames = books.map((book) => book.fileName);
-    const zip = new ZipEncoder(fileNames, options.exportedAt);
-    const encoder = new TextEncoder();
+    const zip = new ZipEncoder(fileNames, options.exportedAt, slicer);
     let writtenCount = 0;
     for (const book of books) {
       await slicer.yieldIfDue();
       if (signal.aborted) return;
-      const highlights = await repository.listHighlights(book.id);
-      await slicer.yieldIfDue();
-      const content = encoder.encode(buildBookMarkdown(book, highlights, options));
-      await slicer.yieldIfDue();
-      await appendBytes(await zip.encodeNextEntry(content));
+      const content = await encodeBookMarkdown(repository, book, options, slicer);
+      await appendInChunks(appendBytes, await zip.encodeNextEntry(content), slicer);
       writtenCount += book.highlightCount;
       onProgress(writtenCount / totalCount);
     }
