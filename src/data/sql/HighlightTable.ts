@@ -1,3 +1,4 @@
+import { TimeSlicer } from '@/lib/TimeSlicer';
 import type { SqlConnection } from '@/services/SqlConnection';
 
 import { compareHighlights, compareNewestFirst, compareOldestFirst } from '../compareRecords';
@@ -19,12 +20,27 @@ const COLUMNS = [
   'updatedAt',
 ] as const;
 
+/** Limits the JSON that one statement hands to the JavaScript thread to a few megabytes. */
+const READ_BATCH_SIZE = 5_000;
+
 /** The statements on `highlights`. The caller provides the transaction. */
 export class HighlightTable {
   constructor(private readonly connection: SqlConnection) {}
 
   async listByBook(bookId: string): Promise<Highlight[]> {
-    return (await this.selectHighlights('bookId', [bookId])).sort(compareHighlights);
+    const slicer = new TimeSlicer();
+    const highlights: Highlight[] = [];
+    for (;;) {
+      const batch = await selectRows<Highlight>(
+        this.connection,
+        COLUMNS,
+        '(SELECT * FROM highlights WHERE bookId = ? ORDER BY rowid LIMIT ? OFFSET ?)',
+        [bookId, READ_BATCH_SIZE, highlights.length],
+      );
+      highlights.push(...batch);
+      if (batch.length < READ_BATCH_SIZE) return highlights.sort(compareHighlights);
+      await slicer.yieldIfDue();
+    }
   }
 
   async listByCaptures(captureIds: string[]): Promise<Highlight[]> {
