@@ -13,7 +13,7 @@ function resolvePath(relativePath: string): string {
 }
 
 /** Compiles worklets, as Metro does. Reanimated reads their closures to know when to rerun them. */
-function createWorkletsPlugin(filePattern: RegExp): Rolldown.Plugin {
+export function createWorkletsPlugin(filePattern: RegExp): Rolldown.Plugin {
   return {
     name: 'worklets',
     transform: {

@@ -1,19 +1,23 @@
-import type { Locator, Page } from '@playwright/test';
+import type { FileChooser, Locator, Page } from '@playwright/test';
 
 /** Runs `action`, which must open a file picker, and answers it with `file`. */
-export async function chooseFile(page: Page, action: () => Promise<void>, file) {
+export async function chooseFile(
+  page: Page,
+  action: () => Promise<void>,
+  file: Parameters<FileChooser['setFiles']>[0],
+) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), action()]);
   await chooser.setFiles(file);
 }
 
-export function createJsonFile(content) {
+export function createJsonFile(content: string | object) {
   const text = typeof content === 'string' ? content : JSON.stringify(content);
   return { name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) };
 }
 
 /** Presses the mouse on `card` and drags it `distance` to the left, without releasing it. */
 export async function dragLeft(page: Page, card: Locator, distance: number) {
-  const { x, y, width } = await card.boundingBox();
+  const { x, y, width } = (await card.boundingBox())!;
   await page.mouse.move(x + width - 20, y + 30);
   await page.mouse.down();
   await page.mouse.move(x + width - 20 - distance, y + 30, { steps: 12 });
@@ -30,8 +34,8 @@ function getCaretPosition(input: HTMLTextAreaElement, offset: number) {
   copy.textContent = input.value;
   document.body.append(copy);
   const range = document.createRange();
-  range.setStart(copy.firstChild, offset);
-  range.setEnd(copy.firstChild, offset + 1);
+  range.setStart(copy.firstChild!, offset);
+  range.setEnd(copy.firstChild!, offset + 1);
   const box = range.getBoundingClientRect();
   copy.remove();
   return { left: box.left + 1, right: box.right - 1, y: box.top + box.height / 2 };
