@@ -27,6 +27,7 @@ export class FakeCamera implements CameraService {
   promptCount = 0;
   captureCount = 0;
   openSettingsCount = 0;
+  mountedViewfinderCount = 0;
   isActive = false;
   isTorchOn = false;
 
@@ -49,6 +50,14 @@ export class FakeCamera implements CameraService {
 
   readonly Viewfinder = ({ ref, isActive, isTorchOn, onStatusChange }: ViewfinderProps) => {
     useImperativeHandle(ref, () => ({ capturePhoto: () => this.capturePhoto() }));
+
+    useEffect(() => {
+      this.mountedViewfinderCount++;
+      return () => {
+        this.mountedViewfinderCount--;
+        this.isActive = false;
+      };
+    }, []);
 
     useEffect(() => {
       this.isActive = isActive;

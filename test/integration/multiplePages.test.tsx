@@ -125,3 +125,9 @@ describe.each(['Add page', 'Retake'])('%s keeps the earlier captures', (buttonNa
     expect(listTemporaryFiles()).toEqual([FIRST_IMAGE_URI, SECOND_IMAGE_URI]);
   });
 });
+
+test('only one viewfinder is mounted while a page is added', async () => {
+  await pressButton('Add page');
+
+  expect(device.camera.mountedViewfinderCount).toBe(1);
+});

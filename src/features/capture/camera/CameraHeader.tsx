@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { BookChip, type OpenBookPicker } from '@/components/BookChip';
 import { IconButton } from '@/components/IconButton';
+import { useSinglePress } from '@/lib/useSinglePress';
 import { colors } from '@/theme/colors';
 import { radii, spacing, TOUCH_TARGET_SIZE } from '@/theme/layout';
 
@@ -20,11 +21,12 @@ interface CameraHeaderProps {
 export function CameraHeader({ mode, openBookPicker, onBack }: CameraHeaderProps) {
   const { t } = useTranslation();
   const { targetBook, setTargetBook } = useTargetBook();
+  const handleBack = useSinglePress(() => onBack?.());
 
   return (
     <View style={styles.header}>
       {onBack && (
-        <IconButton icon={ChevronLeft} label={t('common.back')} isFloating onPress={onBack} />
+        <IconButton icon={ChevronLeft} label={t('common.back')} isFloating onPress={handleBack} />
       )}
       <View style={[styles.center, onBack && styles.balanced]}>
         {mode === 'start' ? (

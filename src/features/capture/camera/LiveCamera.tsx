@@ -55,12 +55,15 @@ export function LiveCamera(props: LiveCameraProps) {
   return (
     <>
       <View style={fillParent}>
-        <Viewfinder
-          ref={viewfinderRef}
-          isActive={isFocused && isForeground}
-          isTorchOn={isTorchOn}
-          onStatusChange={handleStatusChange}
-        />
+        {/* On Android a second viewfinder unbinds the first for good, so mount only one. */}
+        {isFocused && (
+          <Viewfinder
+            ref={viewfinderRef}
+            isActive={isForeground}
+            isTorchOn={isTorchOn}
+            onStatusChange={handleStatusChange}
+          />
+        )}
       </View>
       <View
         style={[

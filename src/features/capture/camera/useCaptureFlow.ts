@@ -23,12 +23,12 @@ export function useCaptureFlow({ mode, isFocused, onCaptured }: CaptureFlowOptio
   const { showToast, showError } = useMessages();
   const [isProcessing, setIsProcessing] = useState(false);
   const isBusy = useRef(false);
-  const isUserPresent = useRef(false);
+  const isScreenFocused = useRef(false);
 
   useEffect(() => {
-    isUserPresent.current = isFocused;
+    isScreenFocused.current = isFocused;
     return () => {
-      isUserPresent.current = false;
+      isScreenFocused.current = false;
     };
   }, [isFocused]);
 
@@ -36,7 +36,7 @@ export function useCaptureFlow({ mode, isFocused, onCaptured }: CaptureFlowOptio
     try {
       return analyzePage(await textRecognizer.recognizeText(imageUri));
     } catch (error) {
-      if (isUserPresent.current) showError(error, 'recognitionFailed');
+      if (isScreenFocused.current) showError(error, 'recognitionFailed');
       return null;
     }
   }
@@ -44,7 +44,7 @@ export function useCaptureFlow({ mode, isFocused, onCaptured }: CaptureFlowOptio
   async function processImage(imageUri: string) {
     setIsProcessing(true);
     const analysis = await recognizePage(imageUri);
-    if (!isUserPresent.current) {
+    if (!isScreenFocused.current) {
       discardFile(files, imageUri);
     } else if (mode === 'start' || analysis?.text) {
       captureStore.getState().addCapture({ id: uuid.v4(), imageUri, analysis }, mode);
@@ -66,7 +66,7 @@ export function useCaptureFlow({ mode, isFocused, onCaptured }: CaptureFlowOptio
       const imageUri = await getImageUri();
       if (imageUri) await processImage(imageUri);
     } catch (error) {
-      if (isUserPresent.current) showError(error, errorKey);
+      if (isScreenFocused.current) showError(error, errorKey);
     } finally {
       isBusy.current = false;
       setIsProcessing(false);
