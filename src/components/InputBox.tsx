@@ -11,7 +11,7 @@ import { SheetContext } from './sheet/SheetContext';
 
 type NativeInputProps = TextInputProps & { ref?: Ref<TextInput> };
 
-export interface InputBoxProps extends NativeInputProps {
+export interface InputBoxProps extends Omit<NativeInputProps, 'onFocus'> {
   isInvalid?: boolean;
   prefix?: ReactNode;
   suffix?: ReactNode;

@@ -1,6 +1,7 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { StyleSheet, View } from 'react-native';
 
+import { useFocusedInputScroll } from '@/lib/useFocusedInputScroll';
 import { spacing } from '@/theme/layout';
 
 import { AppText } from '../AppText';
@@ -9,10 +10,12 @@ import { SheetFrame, type SheetFrameProps } from './SheetFrame';
 
 /** A titled sheet that is as tall as its content. Open it with `useSheets`. */
 export function Sheet({ title, children, ...props }: SheetFrameProps & { title: string }) {
+  const { scrollRef, contentProps } = useFocusedInputScroll();
+
   return (
     <SheetFrame {...props}>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View style={styles.content}>
+      <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+        <View {...contentProps} style={styles.content}>
           <AppText preset="terminal" role="heading">
             {title}
           </AppText>

@@ -2,14 +2,14 @@ import { createContext } from 'react';
 
 import { useRequiredContext } from '@/lib/useRequiredContext';
 
-interface SheetHandle {
+interface CurrentSheet {
   isClosing: boolean;
   closeSheet(): void;
 }
 
-export const SheetContext = createContext<SheetHandle | null>(null);
+export const SheetContext = createContext<CurrentSheet | null>(null);
 
 /** The sheet that contains the calling component. */
-export function useCurrentSheet(): SheetHandle {
+export function useCurrentSheet(): CurrentSheet {
   return useRequiredContext(SheetContext, 'SheetContext');
 }

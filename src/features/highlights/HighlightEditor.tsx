@@ -1,7 +1,7 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import type { OpenBookPicker } from '@/components/BookChip';
@@ -13,6 +13,7 @@ import { TopBar } from '@/components/TopBar';
 import { useHighlightMutations } from '@/data/queries/highlights';
 import type { Highlight } from '@/data/schemas';
 import { useDateFormatter } from '@/i18n/useDateFormatter';
+import { useFocusedInputScroll } from '@/lib/useFocusedInputScroll';
 import { useSinglePress } from '@/lib/useSinglePress';
 import { useMessages } from '@/state/useMessages';
 import { spacing } from '@/theme/layout';
@@ -38,6 +39,7 @@ export function HighlightEditor(props: HighlightEditorProps) {
   const { showToast, showError } = useMessages();
   const { updateHighlight } = useHighlightMutations();
   const deleteHighlight = useDeleteHighlight();
+  const { scrollRef, contentProps } = useFocusedInputScroll();
   const handleDelete = useSinglePress(() => deleteHighlight(highlight.id));
 
   async function handleSave() {
@@ -78,12 +80,14 @@ export function HighlightEditor(props: HighlightEditorProps) {
           onPress={handleDelete}
         />
       </TopBar>
-      <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-        {props.photoLink}
-        <HighlightFields form={form} openBookPicker={props.openBookPicker} />
-        <AppText preset="metadata">
-          {t('highlight.savedAt', { date: formatDateTime(highlight.createdAt) })}
-        </AppText>
+      <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+        <View {...contentProps} style={styles.content}>
+          {props.photoLink}
+          <HighlightFields form={form} openBookPicker={props.openBookPicker} />
+          <AppText preset="metadata">
+            {t('highlight.savedAt', { date: formatDateTime(highlight.createdAt) })}
+          </AppText>
+        </View>
       </ScrollView>
     </Screen>
   );
