@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-/** On Android the height excludes the navigation bar. */
 export function useKeyboardHeight(): number {
   const [height, setHeight] = useState(0);
 

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useStore } from 'zustand';
@@ -9,12 +9,12 @@ import type { ToastMessage } from '@/state/messageStore';
 import { useStores } from '@/state/stores';
 import { fillParent, spacing } from '@/theme/layout';
 
-import { ToastCard } from './ToastCard';
+import { TerminalToast } from './TerminalToast';
 
 const DURATIONS_MS = { brief: 3000, withAction: 5000, error: 8000 };
 
 const TOAST_CONFIG: ToastConfig = {
-  terminal: ({ isVisible, props }) => isVisible && <ToastCard {...props} />,
+  terminal: ({ isVisible, props }) => isVisible && <TerminalToast {...props} />,
 };
 
 function getDurationMs({ isError, action }: ToastMessage): number {
@@ -29,6 +29,8 @@ export function ToastLayer() {
   const toast = useStore(messageStore, (state) => state.toast);
   const clearance = useStore(messageStore, (state) => state.clearances.at(-1)?.height ?? 0);
   const keyboardHeight = useKeyboardHeight();
+  // Android reports the keyboard's height without the navigation bar below it.
+  const navigationBarHeight = Platform.OS === 'android' && keyboardHeight > 0 ? insets.bottom : 0;
 
   useEffect(() => {
     if (!toast) {
@@ -53,7 +55,7 @@ export function ToastLayer() {
   }, [messageStore, sheetStore, toast]);
 
   return (
-    <View style={[styles.layer, { bottom: clearance + keyboardHeight }]}>
+    <View style={[styles.layer, { bottom: clearance + keyboardHeight + navigationBarHeight }]}>
       <Toast
         // The default type would stay mounted, invisible, and take touches from the bar below.
         type="terminal"

@@ -42,8 +42,9 @@ export const DeletableHighlight = memo(function DeletableHighlight(props: Deleta
   useLayoutEffect(() => swipeableRef.current?.reset(), [highlight.id]);
 
   async function handleDelete() {
-    const isDeleted = await deleteHighlight(highlight.id);
-    if (!isDeleted) swipeableRef.current?.close();
+    await deleteHighlight(highlight.id);
+    // Also after a success: unlike `reset`, this makes the recycled card take taps again.
+    swipeableRef.current?.close();
   }
 
   return (
@@ -52,7 +53,7 @@ export const DeletableHighlight = memo(function DeletableHighlight(props: Deleta
       renderRightActions={renderDeleteIndicator}
       rightThreshold={DELETE_DISTANCE}
       overshootRight={false}
-      onSwipeableOpen={handleDelete}
+      onSwipeableWillOpen={handleDelete}
       containerStyle={styles.container}
     >
       <HighlightCard

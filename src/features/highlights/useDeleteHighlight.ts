@@ -9,7 +9,7 @@ import type { ToastMessage } from '@/state/messageStore';
 import { useStores } from '@/state/stores';
 import { useMessages } from '@/state/useMessages';
 
-/** Returns a function that deletes a highlight at once, offers Undo, and resolves to its success. */
+/** Returns a function that deletes a highlight at once and offers Undo. */
 export function useDeleteHighlight() {
   const { t } = useTranslation();
   const { messageStore } = useStores();
@@ -41,17 +41,15 @@ export function useDeleteHighlight() {
     }
   }
 
-  return async function deleteWithUndo(highlightId: string): Promise<boolean> {
+  return async function deleteWithUndo(highlightId: string): Promise<void> {
     try {
       const highlight = await deleteHighlight(highlightId);
       const deletedHighlights = [...getUndoableHighlights(), highlight];
       const count = deletedHighlights.length;
       const title = count === 1 ? t('highlight.deleted') : t('highlight.deletedCount', { count });
       offerUndo({ title }, deletedHighlights);
-      return true;
     } catch (error) {
       reportFailure(error, getUndoableHighlights());
-      return false;
     }
   };
 }

@@ -53,5 +53,5 @@ export function selectText(passage: string) {
 /** Ends a swipe on the highlight card whose label contains `text`. */
 export function swipeHighlight(text: string) {
   const card = getButton(new RegExp(text));
-  return runAndSettle(() => fireEvent(card, 'swipeableOpen'));
+  return runAndSettle(() => fireEvent(card, 'swipeableWillOpen'));
 }

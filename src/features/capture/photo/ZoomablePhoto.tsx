@@ -30,7 +30,7 @@ export function ZoomablePhoto({ imageUri }: { imageUri: string }) {
               aria-label={t('photo.title')}
               resizeMode="contain"
               // Android would decode the image at the size of the view, too coarse to zoom into.
-              resizeMethod="scale"
+              resizeMethod="none"
               style={styles.fill}
             />
           </Animated.View>

@@ -25,9 +25,7 @@ export function DragSelector({ text, initialOffset }: { text: string; initialOff
   const captureStore = useCaptureStore();
   const inputRef = useRef<TextInput>(null);
   const nativeSelection = useRef<TextRange | null>(null);
-
-  // Android would otherwise put the caret at the end of the text and scroll there.
-  useEffect(() => inputRef.current?.setSelection(initialOffset, initialOffset), [initialOffset]);
+  const hasLayout = useRef(false);
 
   // Removes the handles when a save clears the store's selection.
   useEffect(
@@ -40,6 +38,12 @@ export function DragSelector({ text, initialOffset }: { text: string; initialOff
       }),
     [captureStore],
   );
+
+  /** Android puts the caret after the text and scrolls there. It has the text once laid out. */
+  function handleLayout() {
+    if (!hasLayout.current) inputRef.current?.setSelection(initialOffset, initialOffset);
+    hasLayout.current = true;
+  }
 
   function handleSelectionChange({ start, end }: TextRange) {
     // Android reports a selection that was dragged backwards with `start` after `end`.
@@ -56,6 +60,7 @@ export function DragSelector({ text, initialOffset }: { text: string; initialOff
       aria-label={t('result.text')}
       value={text}
       onSelectionChange={(event) => handleSelectionChange(event.nativeEvent.selection)}
+      onLayout={handleLayout}
       multiline
       autoCorrect={false}
       spellCheck={false}

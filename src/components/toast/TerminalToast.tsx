@@ -10,7 +10,7 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { CountdownBar } from './CountdownBar';
 
-export function ToastCard({ toast, durationMs }: { toast: ToastMessage; durationMs: number }) {
+export function TerminalToast({ toast, durationMs }: { toast: ToastMessage; durationMs: number }) {
   const { hideToast } = useMessages();
   const { title, detail, isError, action, deletedHighlights } = toast;
   const color = isError ? 'danger' : 'accent';
@@ -36,6 +36,8 @@ export function ToastCard({ toast, durationMs }: { toast: ToastMessage; duration
             role="button"
             aria-label={action.label}
             onPress={handleActionPress}
+            // The toast's swipe gesture would take over a tap that moves by more than 2 dp.
+            cancelable={false}
             style={({ pressed }) => [styles.action, pressed && surfaces.dimmed]}
             testID="toast-action"
           >
