@@ -53,8 +53,7 @@ export function AppShell() {
 
   /** Otherwise a camera that cannot render would block Retry and every later launch. */
   function forgetLastTab() {
-    const { updateSettings } = settingsStore.getState();
-    updateSettings({ lastTab: 'Library' }).catch(() => {});
+    settingsStore.getState().rememberTab('Library');
   }
 
   if (!isReady) return null;

@@ -6,7 +6,7 @@ import type en from './locales/en.json';
 
 export type ErrorMessageKey = keyof typeof en.errors;
 
-export interface ErrorMessage {
+interface ErrorText {
   title: string;
   detail: string;
 }
@@ -15,7 +15,7 @@ export function getErrorMessage(
   t: TFunction,
   key: ErrorMessageKey,
   values: AppError['values'] = {},
-): ErrorMessage {
+): ErrorText {
   return { title: t(`errors.${key}.title`), detail: t(`errors.${key}.detail`, values) };
 }
 
@@ -24,7 +24,7 @@ export function describeError(
   t: TFunction,
   error: unknown,
   fallbackKey: ErrorMessageKey,
-): ErrorMessage {
+): ErrorText {
   return error instanceof AppError
     ? getErrorMessage(t, error.code, error.values)
     : getErrorMessage(t, fallbackKey);

@@ -11,17 +11,11 @@ import type { TabRoutes } from './types';
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function MainTabs() {
-  const { settingsStore } = useStores();
-
-  function rememberTab(lastTab: keyof TabRoutes) {
-    const { settings, updateSettings } = settingsStore.getState();
-    // The user asked for no write, so a full disk gets no message here.
-    if (lastTab !== settings.lastTab) updateSettings({ lastTab }).catch(() => {});
-  }
+  const { settings, rememberTab } = useStores().settingsStore.getState();
 
   return (
     <Tabs.Navigator
-      initialRouteName={settingsStore.getState().settings.lastTab === 'Scan' ? 'Scan' : 'Library'}
+      initialRouteName={settings.lastTab === 'Scan' ? 'Scan' : 'Library'}
       screenListeners={({ route }) => ({ focus: () => rememberTab(route.name) })}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TerminalTabBar {...props} />}

@@ -27,6 +27,8 @@ interface SettingsState {
   loadSettings(): Promise<void>;
   /** Applies `changes` at once, and reverts them and rejects if they cannot be stored. */
   updateSettings(changes: Partial<Settings>): Promise<void>;
+  /** The user did not ask for this write, so a failure gets no message. */
+  rememberTab(lastTab: Settings['lastTab']): void;
 }
 
 async function readSettings(storage: SettingsStorage): Promise<Settings> {
@@ -60,6 +62,11 @@ export function createSettingsStore(storage: SettingsStorage) {
         if (get().settings === settings) set({ settings: storedSettings });
         throw error;
       }
+    },
+
+    rememberTab(lastTab) {
+      const { settings, updateSettings } = get();
+      if (lastTab !== settings.lastTab) updateSettings({ lastTab }).catch(() => {});
     },
   }));
 }

@@ -36,11 +36,11 @@ export function createSheetStore() {
       },
 
       closeSheet(name) {
-        const openSheet = findOpenSheet(name);
-        if (!openSheet) return;
+        const entry = findOpenSheet(name);
+        if (!entry) return;
         Keyboard.dismiss();
-        const closingSheet = { ...openSheet, isClosing: true };
-        set({ sheets: get().sheets.map((sheet) => (sheet === openSheet ? closingSheet : sheet)) });
+        const closingSheet = { ...entry, isClosing: true };
+        set({ sheets: get().sheets.map((sheet) => (sheet === entry ? closingSheet : sheet)) });
         setTimeout(
           () => set({ sheets: get().sheets.filter((sheet) => sheet !== closingSheet) }),
           SHEET_ANIMATION_MS,
