@@ -34,7 +34,8 @@ export class HighlightTable {
       const batch = await selectRows<Highlight>(
         this.connection,
         COLUMNS,
-        '(SELECT * FROM highlights WHERE bookId = ? ORDER BY rowid LIMIT ? OFFSET ?)',
+        `highlights WHERE rowid IN
+           (SELECT rowid FROM highlights WHERE bookId = ? ORDER BY rowid LIMIT ? OFFSET ?)`,
         [bookId, READ_BATCH_SIZE, highlights.length],
       );
       highlights.push(...batch);
