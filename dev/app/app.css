@@ -34,6 +34,12 @@ textarea {
   overflow: clip !important;
 }
 
+/* A covered screen keeps its layout on a phone. Without one, FlashList would mount every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* A phone's multiline input grows with its text. */
 textarea {
   field-sizing: content;
