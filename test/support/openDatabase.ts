@@ -6,6 +6,10 @@ const importWithNode = runInThisContext('(specifier) => import(specifier)', {
   importModuleDynamically: constants.USE_MAIN_CONTEXT_DEFAULT_LOADER,
 });
 
+// sqlite-wasm reads its options from this global of Node's own context. It warns about each failed
+// statement before it throws, and the fault tests make many fail.
+runInThisContext('globalThis').sqlite3ApiConfig = { warn() {} };
+
 const sqlitePromise = importWithNode('@sqlite.org/sqlite-wasm').then((module) =>
   module.default({ print() {}, printErr() {} }),
 );
