@@ -1,7 +1,7 @@
+import { compareOldestFirst } from '@/data/compareRecords';
 import { LIMITS, type Book, type Highlight } from '@/data/schemas';
 import { formatIsoDate } from '@/lib/formatIsoDate';
 
-import { compareByAge } from './compareByAge';
 import { escapeExcerpt, escapeHeading, escapeNote } from './escapeMarkdown';
 import type { ExportOptions } from './types';
 
@@ -32,7 +32,7 @@ function buildFrontMatter(book: Book, highlightCount: number, exportedAt: Date):
 
 function compareByPage(first: Highlight, second: Highlight): number {
   const pageDifference = (first.page ?? AFTER_LAST_PAGE) - (second.page ?? AFTER_LAST_PAGE);
-  return pageDifference || compareByAge(first, second);
+  return pageDifference || compareOldestFirst(first, second);
 }
 
 function buildHighlightSection({ text, note, page }: Highlight, options: ExportOptions): string {

@@ -1,6 +1,5 @@
+import { compareOldestFirst } from '@/data/compareRecords';
 import type { Book } from '@/data/schemas';
-
-import { compareByAge } from './compareByAge';
 
 const MAX_NAME_LENGTH = 120;
 const MAX_NAME_BYTE_COUNT = 255;
@@ -58,7 +57,7 @@ export function buildFileNames(books: Book[]): string[] {
   const usedKeys = new Set<string>();
   const oldestFirst = books
     .map((book, index) => ({ book, index }))
-    .sort((first, second) => compareByAge(first.book, second.book));
+    .sort((first, second) => compareOldestFirst(first.book, second.book));
   for (const { book, index } of oldestFirst) {
     const name = findUnusedName(buildStem(book), usedKeys);
     usedKeys.add(getCollisionKey(name));
