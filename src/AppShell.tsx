@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { ErrorMessage } from '@/components/ErrorMessage';
 import { Scanlines } from '@/components/Scanlines';
 import { Screen } from '@/components/Screen';
+import { SecondTapBlocker } from '@/components/SecondTapBlocker';
 import { SheetStack } from '@/components/sheet/SheetStack';
 import { ToastLayer } from '@/components/toast/ToastLayer';
 import { useOpenLibraryQuery } from '@/data/queries/library';
@@ -66,10 +67,12 @@ export function AppShell() {
       >
         {repository ? (
           <RepositoryContext value={repository}>
-            <SheetStack>
-              <AppNavigator />
-            </SheetStack>
-            <ToastLayer />
+            <SecondTapBlocker>
+              <SheetStack>
+                <AppNavigator />
+              </SheetStack>
+              <ToastLayer />
+            </SecondTapBlocker>
           </RepositoryContext>
         ) : (
           <DatabaseErrorScreen error={error} onRetry={refetch} />

@@ -40,6 +40,12 @@ textarea {
   visibility: hidden;
 }
 
+/* A phone keeps a covered screen laid out, and so its lists' sizes and scroll offsets. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* A phone's multiline input grows with its text. */
 textarea {
   field-sizing: content;

@@ -28,6 +28,7 @@ export function AppText({ preset = 'body', color, style, children, ...props }: A
   return (
     <Text
       maxFontSizeMultiplier={isDisplay ? MAX_DISPLAY_FONT_SCALE : undefined}
+      lineBreakStrategyIOS="hangul-word"
       {...props}
       style={[
         presetStyle,

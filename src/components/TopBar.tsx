@@ -30,7 +30,7 @@ export function TopBar({ title, onBack, children }: TopBarProps) {
       />
       <View style={styles.title}>
         {title && (
-          <AppText preset="rowTitle" role="heading">
+          <AppText preset="rowTitle" role="heading" numberOfLines={2}>
             {title}
           </AppText>
         )}

@@ -8,6 +8,7 @@ import { LicensesScreen } from '@/screens/LicensesScreen';
 import { OcrResultScreen } from '@/screens/OcrResultScreen';
 import { PageCameraScreen } from '@/screens/PageCameraScreen';
 import { PhotoScreen } from '@/screens/PhotoScreen';
+import { useStores } from '@/state/stores';
 import { colors } from '@/theme/colors';
 
 import { MainTabs } from './MainTabs';
@@ -21,10 +22,15 @@ const NAVIGATION_THEME: Theme = {
 };
 
 export function AppNavigator() {
+  const { blockSecondTap } = useStores().touchStore.getState();
+
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
       {/* A swipe across the screen must select text or pan the photo, not go back. */}
-      <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+      <Stack.Navigator
+        screenListeners={{ blur: blockSecondTap }}
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+      >
         <Stack.Screen name="Tabs" component={MainTabs} />
         <Stack.Screen name="BookDetail" component={BookDetailScreen} />
         <Stack.Screen name="BookCamera" component={BookCameraScreen} />

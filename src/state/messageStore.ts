@@ -19,13 +19,18 @@ interface MessageState {
   /** Replaces the visible toast. */
   showToast(toast: ToastMessage): void;
   hideToast(): void;
+  /** Hides a toast that no longer concerns what the user is doing. An Undo offer stays. */
+  hideOutdatedToast(): void;
 }
 
 export function createMessageStore() {
-  return createStore<MessageState>((set) => ({
+  return createStore<MessageState>((set, get) => ({
     toast: null,
     clearances: [],
     showToast: (toast) => set({ toast }),
     hideToast: () => set({ toast: null }),
+    hideOutdatedToast() {
+      if (!get().toast?.deletedHighlights) set({ toast: null });
+    },
   }));
 }

@@ -19,7 +19,7 @@ interface SheetState {
   closeSheet(name: string): void;
 }
 
-export function createSheetStore() {
+export function createSheetStore(blockSecondTap: () => void) {
   let nextKey = 0;
 
   return createStore<SheetState>((set, get) => {
@@ -32,6 +32,7 @@ export function createSheetStore() {
       openSheet(name, element) {
         if (findOpenSheet(name)) return;
         Keyboard.dismiss();
+        blockSecondTap();
         set({ sheets: [...get().sheets, { key: nextKey++, name, element, isClosing: false }] });
       },
 
@@ -39,6 +40,7 @@ export function createSheetStore() {
         const entry = findOpenSheet(name);
         if (!entry) return;
         Keyboard.dismiss();
+        blockSecondTap();
         const closingSheet = { ...entry, isClosing: true };
         set({ sheets: get().sheets.map((sheet) => (sheet === entry ? closingSheet : sheet)) });
         setTimeout(

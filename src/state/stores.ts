@@ -7,12 +7,15 @@ import { createExportStore } from './exportStore';
 import { createMessageStore } from './messageStore';
 import { createSettingsStore } from './settingsStore';
 import { createSheetStore } from './sheetStore';
+import { createTouchStore } from './touchStore';
 
 export function createStores(settingsStorage: SettingsStorage) {
+  const touchStore = createTouchStore();
   return {
+    touchStore,
     settingsStore: createSettingsStore(settingsStorage),
     messageStore: createMessageStore(),
-    sheetStore: createSheetStore(),
+    sheetStore: createSheetStore(touchStore.getState().blockSecondTap),
     exportStore: createExportStore(),
   };
 }

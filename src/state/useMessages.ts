@@ -6,11 +6,11 @@ import { useStores } from './stores';
 
 export function useMessages() {
   const { t } = useTranslation();
-  const { showToast, hideToast } = useStores().messageStore.getState();
+  const { showToast, hideToast, hideOutdatedToast } = useStores().messageStore.getState();
 
   function showError(error: unknown, fallbackKey: ErrorMessageKey = 'writeFailed') {
     showToast({ ...describeError(t, error, fallbackKey), isError: true });
   }
 
-  return { showToast, hideToast, showError };
+  return { showToast, hideToast, hideOutdatedToast, showError };
 }

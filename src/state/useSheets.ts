@@ -6,9 +6,7 @@ export function useSheets() {
   const { sheetStore, messageStore } = useStores();
 
   function openSheet(name: string, element: ReactElement) {
-    const { toast, hideToast } = messageStore.getState();
-    // An earlier toast would cover the sheet. Only an Undo offer must run its full time.
-    if (!toast?.deletedHighlights) hideToast();
+    messageStore.getState().hideOutdatedToast();
     sheetStore.getState().openSheet(name, element);
   }
 

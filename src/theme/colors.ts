@@ -20,6 +20,7 @@ export const colors = {
   cameraControl: '#0A110DE6',
   scrim: '#000000B3',
   scanline: '#000000',
+  nearlyTransparent: '#00000001',
   transparent: '#00000000',
 } as const;
 

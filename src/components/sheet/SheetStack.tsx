@@ -18,10 +18,12 @@ function SheetLayer({ sheet, isTopmost }: { sheet: SheetEntry; isTopmost: boolea
   );
 
   return (
-    // A closing sheet still takes touches, so that a double tap cannot reach the screen below.
-    <View style={styles.layer} aria-hidden={!isTopmost} collapsable={false}>
+    <View
+      style={[styles.layer, isClosing && styles.closing]}
+      aria-hidden={!isTopmost}
+      collapsable={false}
+    >
       <SheetContext value={handle}>{element}</SheetContext>
-      {isClosing && <View style={styles.layer} collapsable={false} />}
     </View>
   );
 }
@@ -46,4 +48,5 @@ export function SheetStack({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   screens: { flex: 1 },
   layer: fillParent,
+  closing: { pointerEvents: 'none' },
 });

@@ -35,7 +35,8 @@ export function LiveCamera(props: LiveCameraProps) {
   const viewfinderRef = useRef<ViewfinderHandle>(null);
   const [status, setStatus] = useState<ViewfinderStatus>({ state: 'starting' });
   const [isTorchOn, setIsTorchOn] = useState(false);
-  useToastClearance(TOAST_CLEARANCE + insets.bottom, isFocused);
+  // Waiting for `ready` also puts this after the tab bar when both mount at launch.
+  useToastClearance(TOAST_CLEARANCE + insets.bottom, isFocused && status.state === 'ready');
 
   const handleStatusChange = useCallback(
     (newStatus: ViewfinderStatus) => {

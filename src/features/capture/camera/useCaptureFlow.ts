@@ -20,7 +20,7 @@ export function useCaptureFlow({ mode, isFocused, onCaptured }: CaptureFlowOptio
   const { t } = useTranslation();
   const { textRecognizer, files, pickers } = useServices();
   const captureStore = useCaptureStore();
-  const { showToast, showError } = useMessages();
+  const { showToast, hideOutdatedToast, showError } = useMessages();
   const [isProcessing, setIsProcessing] = useState(false);
   const isBusy = useRef(false);
   const isScreenFocused = useRef(false);
@@ -62,6 +62,7 @@ export function useCaptureFlow({ mode, isFocused, onCaptured }: CaptureFlowOptio
   ) {
     if (isBusy.current) return;
     isBusy.current = true;
+    hideOutdatedToast();
     try {
       const imageUri = await getImageUri();
       if (imageUri) await processImage(imageUri);
