@@ -1,6 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import ScanText from 'lucide-react-native/icons/scan-text';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
@@ -22,6 +22,9 @@ import type { StackScreenProps } from '@/navigation/types';
 import { useUpdateSettings } from '@/state/useSettings';
 import { useSheets } from '@/state/useSheets';
 
+/** Beyond this scroll offset the heading is out of view, and the top bar names the book. */
+const BAR_TITLE_OFFSET = 40;
+
 export function BookDetailScreen({ navigation, route }: StackScreenProps<'BookDetail'>) {
   const { bookId } = route.params;
   const { t } = useTranslation();
@@ -30,6 +33,8 @@ export function BookDetailScreen({ navigation, route }: StackScreenProps<'BookDe
   const bookQuery = useBookQuery(bookId);
   const highlightsQuery = useBookHighlightsQuery(bookId);
   const book = bookQuery.data;
+  const [isScrolled, setIsScrolled] = useState(false);
+  const hasBarTitle = isScrolled && book?.highlightCount !== 0;
 
   useEffect(() => {
     const isDeleted = book === null;
@@ -70,7 +75,7 @@ export function BookDetailScreen({ navigation, route }: StackScreenProps<'BookDe
 
   return (
     <Screen footer={footer}>
-      <TopBar onBack={navigation.goBack}>
+      <TopBar title={hasBarTitle ? book?.title : undefined} onBack={navigation.goBack}>
         {book && (
           <IconButton
             icon={Pencil}
@@ -85,6 +90,7 @@ export function BookDetailScreen({ navigation, route }: StackScreenProps<'BookDe
           highlights={highlightsQuery.data}
           header={<BookHeading book={book} highlights={highlightsQuery.data} />}
           onOpenHighlight={openHighlight}
+          onScroll={(offset) => setIsScrolled(offset > BAR_TITLE_OFFSET)}
         />
       ) : (
         <QueryFallback query={book ? highlightsQuery : bookQuery} />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/Screen';
 import { TopBar } from '@/components/TopBar';
+import { PhotoPager } from '@/features/capture/photo/PhotoPager';
 import { useCaptureImageUri } from '@/features/capture/photo/useCaptureImageUri';
 import { ZoomablePhoto } from '@/features/capture/photo/ZoomablePhoto';
 import type { StackScreenProps } from '@/navigation/types';
@@ -12,8 +13,13 @@ export function PhotoScreen({ navigation, route }: StackScreenProps<'Photo'>) {
 
   return (
     <Screen>
-      <TopBar title={t('photo.title')} onBack={navigation.goBack} />
-      {imageUri && <ZoomablePhoto imageUri={imageUri} />}
+      <TopBar title={t('photo.title')} onBack={navigation.goBack}>
+        <PhotoPager
+          captureId={route.params.captureId}
+          onChange={(captureId) => navigation.setParams({ captureId })}
+        />
+      </TopBar>
+      {imageUri && <ZoomablePhoto key={imageUri} imageUri={imageUri} />}
     </Screen>
   );
 }

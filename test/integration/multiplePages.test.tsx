@@ -131,3 +131,11 @@ test('only one viewfinder is mounted while a page is added', async () => {
 
   expect(device.camera.mountedViewfinderCount).toBe(1);
 });
+
+test('the photo screen pages through every capture', async () => {
+  await pressButton('View photo');
+
+  await pressButton('Previous photo');
+
+  expect(screen.getByRole('img', { name: 'Photo' })).toHaveProp('source', { uri: FIRST_IMAGE_URI });
+});

@@ -60,6 +60,8 @@ test('sentence selection and a second page', async ({ app, page, preview }) => {
   await app.pressId('shutter-button');
   await app.getControl('result.addPage').waitFor();
   await app.saveScreenshot('result-two-pages');
+  await app.press('photo.open');
+  await app.saveScreenshot('photo-two-pages');
 });
 
 test('unreadable photos', async ({ app, page, preview }) => {

@@ -52,6 +52,8 @@ test('book detail', async ({ app, page }) => {
   await page.mouse.up();
   await app.saveScreenshot('book-undo', { settleMs: 2000 });
   await app.pressId('toast-action');
+  await page.getByTestId('highlight-card').nth(3).scrollIntoViewIfNeeded();
+  await app.saveScreenshot('book-scrolled');
   await app.pressId('edit-book-button');
   await app.saveScreenshot('book-sheet-edit');
   await app.pressId('delete-book-button');

@@ -37,6 +37,10 @@ test('restore and export progress', async ({ app, page }) => {
   await app.saveScreenshot('restore-progress');
   await page.getByTestId('toast').waitFor();
   await page.getByTestId('toast').waitFor({ state: 'hidden' });
+  const [firstBook] = backup.books;
+  await chooseBackup({ ...backup, books: [{ ...firstBook, title: 'Renamed' }], highlights: [] });
+  await app.saveScreenshot('restore-nothing-to-add');
+  await app.press('common.done');
   await chooseBackup('{"format": "quoterom-backup", "ver');
   await app.saveScreenshot('restore-refused');
   await app.pressId('library-tab');

@@ -38,6 +38,7 @@ export function RestoreSheet({ snapshot, summary }: RestoreSheetProps) {
   const { restoreSnapshot } = useLibraryMutations();
   const runWithProgress = useProgressSheet();
   const hasAdditions = summary.addedBookCount + summary.addedHighlightCount > 0;
+  const hasDifferences = summary.differingBookCount + summary.differingHighlightCount > 0;
 
   async function handleRestore() {
     // Ends a pending Undo offer, whose rows the backup may hold too.
@@ -69,10 +70,16 @@ export function RestoreSheet({ snapshot, summary }: RestoreSheetProps) {
         caption={t('backup.toAdd')}
         counts={formatLibraryCounts(t, summary.addedBookCount, summary.addedHighlightCount)}
       />
-      <CountCard
-        caption={t('backup.differing')}
-        counts={formatLibraryCounts(t, summary.differingBookCount, summary.differingHighlightCount)}
-      />
+      {hasDifferences && (
+        <CountCard
+          caption={t('backup.differing')}
+          counts={formatLibraryCounts(
+            t,
+            summary.differingBookCount,
+            summary.differingHighlightCount,
+          )}
+        />
+      )}
       <Notice message={t(hasAdditions ? 'backup.returnNotice' : 'backup.nothingToAdd')} />
     </Sheet>
   );

@@ -10,8 +10,10 @@ import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { TopBar } from '@/components/TopBar';
+import { useBookQuery } from '@/data/queries/books';
 import { useHighlightMutations } from '@/data/queries/highlights';
 import type { Highlight } from '@/data/schemas';
+import { formatSource } from '@/i18n/formatSource';
 import { useDateFormatter } from '@/i18n/useDateFormatter';
 import { useFocusedInputScroll } from '@/lib/useFocusedInputScroll';
 import { useSinglePress } from '@/lib/useSinglePress';
@@ -38,6 +40,7 @@ export function HighlightEditor(props: HighlightEditorProps) {
   const { formatDateTime } = useDateFormatter();
   const { showToast, showError } = useMessages();
   const { updateHighlight } = useHighlightMutations();
+  const book = useBookQuery(form.values.bookId).data;
   const deleteHighlight = useDeleteHighlight();
   const { scrollRef, contentProps } = useFocusedInputScroll();
   const handleDelete = useSinglePress(() => deleteHighlight(highlight.id));
@@ -51,7 +54,10 @@ export function HighlightEditor(props: HighlightEditorProps) {
     }
     try {
       if (form.isDirty) await updateHighlight(highlight.id, form.edit);
-      showToast({ title: t('highlight.saved') });
+      showToast({
+        title: t('highlight.saved'),
+        detail: formatSource(t, book?.title, form.edit.page),
+      });
       props.onSaved();
     } catch (error) {
       showError(error);

@@ -12,9 +12,15 @@ interface HighlightListProps {
   highlights: Highlight[];
   header: ReactElement;
   onOpenHighlight(highlightId: string): void;
+  onScroll(offset: number): void;
 }
 
-export function HighlightList({ highlights, header, onOpenHighlight }: HighlightListProps) {
+export function HighlightList({
+  highlights,
+  header,
+  onOpenHighlight,
+  onScroll,
+}: HighlightListProps) {
   const { t } = useTranslation();
 
   if (highlights.length === 0) {
@@ -33,6 +39,7 @@ export function HighlightList({ highlights, header, onOpenHighlight }: Highlight
       data={highlights}
       keyExtractor={(highlight) => highlight.id}
       renderItem={({ item }) => <DeletableHighlight highlight={item} onOpen={onOpenHighlight} />}
+      onScroll={(event) => onScroll(event.nativeEvent.contentOffset.y)}
       ListHeaderComponent={header}
     />
   );

@@ -14,6 +14,12 @@ export function AboutSettings({ onOpenLicenses }: { onOpenLicenses(): void }) {
 
   return (
     <>
+      <View style={styles.statement}>
+        <Icon icon={WifiOff} color="textSecondary" size={18} />
+        <AppText preset="metadata" style={styles.text}>
+          {t('settings.offline')}
+        </AppText>
+      </View>
       <OptionGroup title={t('settings.about')}>
         <OptionRow
           icon={Scale}
@@ -22,12 +28,6 @@ export function AboutSettings({ onOpenLicenses }: { onOpenLicenses(): void }) {
           testID="licenses-row"
         />
       </OptionGroup>
-      <View style={styles.statement}>
-        <Icon icon={WifiOff} color="textSecondary" size={18} />
-        <AppText preset="metadata" style={styles.text}>
-          {t('settings.offline')}
-        </AppText>
-      </View>
     </>
   );
 }

@@ -8,6 +8,8 @@ import { colors } from '@/theme/colors';
 import { radii, spacing, TOUCH_TARGET_SIZE } from '@/theme/layout';
 import { surfaces } from '@/theme/surfaces';
 
+import { useCaptureState } from '../captureStore';
+
 interface PhotoThumbnailProps {
   imageUri: string;
   hasCaption?: boolean;
@@ -16,6 +18,7 @@ interface PhotoThumbnailProps {
 
 export function PhotoThumbnail({ imageUri, hasCaption, onPress }: PhotoThumbnailProps) {
   const { t } = useTranslation();
+  const captures = useCaptureState((state) => state.captures);
 
   return (
     <Pressable
@@ -25,6 +28,11 @@ export function PhotoThumbnail({ imageUri, hasCaption, onPress }: PhotoThumbnail
       style={({ pressed }) => [styles.row, pressed && surfaces.dimmed]}
     >
       <Image source={{ uri: imageUri }} style={styles.image} testID="photo-thumbnail" />
+      {captures.length > 1 && (
+        <AppText preset="small" color="textStrong" allowFontScaling={false} style={styles.position}>
+          {`${captures.findIndex((capture) => capture.imageUri === imageUri) + 1}/${captures.length}`}
+        </AppText>
+      )}
       {hasCaption && (
         <>
           <View style={styles.caption}>
@@ -45,6 +53,14 @@ const styles = StyleSheet.create({
     height: 58,
     borderRadius: radii.badge,
     backgroundColor: colors.surfaceRaised,
+  },
+  position: {
+    position: 'absolute',
+    left: 0,
+    bottom: 0,
+    width: TOUCH_TARGET_SIZE,
+    textAlign: 'center',
+    backgroundColor: colors.cameraControl,
   },
   caption: { flex: 1 },
 });

@@ -42,12 +42,14 @@ export function SaveToolbar({ openBookPicker, onEditHighlight, onAddPage }: Save
     <ButtonRow>
       <Button
         label={t('result.saveWithNote')}
+        isDisabled={!hasSelection}
         onPress={actions.saveWithNote}
         testID="save-with-note-button"
       />
       <Button
         variant="primary"
         label={t('common.save')}
+        isDisabled={!hasSelection}
         onPress={actions.saveSelection}
         testID="save-selection-button"
       />

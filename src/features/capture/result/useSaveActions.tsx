@@ -6,6 +6,7 @@ import type { OpenBookPicker } from '@/components/BookChip';
 import { useHighlightMutations } from '@/data/queries/highlights';
 import { LIMITS, pageFieldSchema, type Book, type HighlightInput } from '@/data/schemas';
 import { getErrorMessage } from '@/i18n/describeError';
+import { formatSource } from '@/i18n/formatSource';
 import { useMessages } from '@/state/useMessages';
 import { useSheets } from '@/state/useSheets';
 
@@ -60,10 +61,9 @@ export function useSaveActions({ openBookPicker, onEditHighlight }: SaveActionOp
         // The user may have selected the next passage during the write.
         if (getSelectedPassage(state)?.text === draft.text) state.setSelection(null);
       }
-      const pageLabel = draft.page !== null && t('common.page', { page: draft.page });
       showToast({
         title: t(isDuplicate ? 'result.duplicateSaved' : 'highlight.saved'),
-        detail: [book.title, pageLabel].filter(Boolean).join(' · '),
+        detail: formatSource(t, book.title, draft.page),
         action: {
           label: t('common.edit'),
           icon: Pencil,
