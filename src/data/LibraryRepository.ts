@@ -10,10 +10,13 @@ export interface SaveResult {
   isDuplicate: boolean;
 }
 
+/** Counting every match of a frequent word would take a scan of the whole library. */
+export const MAX_COUNTED_MATCHES = 1_000;
+
 export interface SearchPage {
   /** Newest first. */
   highlights: Highlight[];
-  /** The number of matches on all pages. */
+  /** The number of matches on all pages, but at most `offset + MAX_COUNTED_MATCHES + 1`. */
   totalCount: number;
 }
 

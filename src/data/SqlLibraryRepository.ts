@@ -2,14 +2,15 @@ import { parseSearchTerms } from '@/lib/searchTerms';
 import type { SqlConnection } from '@/services/SqlConnection';
 
 import { createRecord } from './createRecord';
-import type {
-  BookSummary,
-  LibraryRepository,
-  LibrarySnapshot,
-  ProgressListener,
-  RestoreSummary,
-  SaveResult,
-  SearchPage,
+import {
+  MAX_COUNTED_MATCHES,
+  type BookSummary,
+  type LibraryRepository,
+  type LibrarySnapshot,
+  type ProgressListener,
+  type RestoreSummary,
+  type SaveResult,
+  type SearchPage,
 } from './LibraryRepository';
 import { planRestore, type RestorePlan } from './planRestore';
 import { processInBatches } from './processInBatches';
@@ -87,9 +88,9 @@ export class SqlLibraryRepository implements LibraryRepository {
     return this.queue.runRead(async () => {
       const terms = parseSearchTerms(query);
       if (terms.length === 0) return { highlights: [], totalCount: 0 };
-      const matches = await findSearchMatches(this.connection, terms, offset, limit);
-      const highlights = await this.highlights.listByIds(matches.highlightIds);
-      return { highlights, totalCount: matches.totalCount };
+      const ids = await findSearchMatches(this.connection, terms, offset + MAX_COUNTED_MATCHES + 1);
+      const highlights = await this.highlights.listByIds(ids.slice(offset, offset + limit));
+      return { highlights, totalCount: ids.length };
     });
   }
 

@@ -7,14 +7,15 @@ import {
 import { createBookKey } from '@/data/createBookKey';
 import { createRecord } from '@/data/createRecord';
 import { createSearchText } from '@/data/createSearchText';
-import type {
-  BookSummary,
-  LibraryRepository,
-  LibrarySnapshot,
-  ProgressListener,
-  RestoreSummary,
-  SaveResult,
-  SearchPage,
+import {
+  MAX_COUNTED_MATCHES,
+  type BookSummary,
+  type LibraryRepository,
+  type LibrarySnapshot,
+  type ProgressListener,
+  type RestoreSummary,
+  type SaveResult,
+  type SearchPage,
 } from '@/data/LibraryRepository';
 import { createBookNotFoundError, createHighlightNotFoundError } from '@/data/notFoundErrors';
 import { planRestore, type RestorePlan } from '@/data/planRestore';
@@ -96,7 +97,7 @@ export class InMemoryLibraryRepository implements LibraryRepository {
       .sort((left, right) => compareNewestFirst(left.highlight, right.highlight));
     return {
       highlights: matches.slice(offset, offset + limit).map(({ highlight }) => ({ ...highlight })),
-      totalCount: matches.length,
+      totalCount: Math.min(matches.length, offset + MAX_COUNTED_MATCHES + 1),
     };
   }
 

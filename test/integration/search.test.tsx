@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { SEARCH_PAGE_SIZE } from '@/data/queries/search';
 
-import { buildHighlight } from '../support/records';
+import { buildHighlight, buildHighlights } from '../support/records';
 import { pressButton, typeText } from './support/actions';
 import { device } from './support/device';
 import { launchLibrary, searchLibrary } from './support/flows';
@@ -134,4 +134,12 @@ describe('a long result list', () => {
 
     expect(listLabels('search-hit')).toContain(oldestLabel);
   });
+});
+
+test('a count above 1,000 matches is shown as a lower bound', async () => {
+  await launchLibrary(buildHighlights(1_001, { text: 'A quiet pond.' }));
+
+  await searchLibrary('pond');
+
+  expect(queryHeading('HIGHLIGHTS · 1,000+')).toBeOnTheScreen();
 });

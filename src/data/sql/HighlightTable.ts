@@ -34,8 +34,7 @@ export class HighlightTable {
       const batch = await selectRows<Highlight>(
         this.connection,
         COLUMNS,
-        `highlights WHERE rowid IN
-           (SELECT rowid FROM highlights WHERE bookId = ? ORDER BY rowid LIMIT ? OFFSET ?)`,
+        '(SELECT * FROM highlights WHERE bookId = ? ORDER BY rowid LIMIT ? OFFSET ?)',
         [bookId, READ_BATCH_SIZE, highlights.length],
       );
       highlights.push(...batch);

@@ -1,34 +1,26 @@
 import type { SqlConnection } from '@/services/SqlConnection';
 
-interface SearchMatches {
-  /** The ids on the requested page, which is taken from the matches sorted newest first. */
-  highlightIds: string[];
-  totalCount: number;
-}
+import { selectRows } from './selectRows';
 
 /**
- * Scans the search entries once for both the count and the page. `terms` must not be empty.
+ * Returns the ids of the newest `maxCount` matches. `terms` must not be empty.
  *
- * `instr` has no wildcards to escape and, unlike LIKE, is not slowed much by a frequent first
- * letter. Long terms go first, as they reject most rows. The scan starts at the last row, so that
- * the sorter keeps its first candidates instead of replacing one for every match.
+ * The table is stored in this order, so the scan ends as soon as it has enough rows. `instr` has
+ * no wildcards to escape, and is fastest on bytes. Long terms go first, as they reject most rows.
  */
 export async function findSearchMatches(
   connection: SqlConnection,
   terms: string[],
-  offset: number,
-  limit: number,
-): Promise<SearchMatches> {
+  maxCount: number,
+): Promise<string[]> {
   const sortedTerms = [...terms].sort((left, right) => right.length - left.length);
-  const [row] = await connection.execute<{ idsJson: string; totalCount: number }>(
-    `WITH matches AS MATERIALIZED (
-       SELECT id, createdAt FROM searchEntries
-       WHERE ${terms.map(() => 'instr(searchText, ?)').join(' AND ')}
-       ORDER BY rowid DESC
-     )
-     SELECT (SELECT count(*) FROM matches) AS totalCount, json_group_array(id) AS idsJson
-     FROM (SELECT id FROM matches ORDER BY createdAt DESC, id DESC LIMIT ? OFFSET ?)`,
-    [...sortedTerms, limit, offset],
+  const conditions = terms.map(() => 'instr(CAST(searchText AS BLOB), CAST(? AS BLOB))');
+  const rows = await selectRows<{ id: string }>(
+    connection,
+    ['id'],
+    `(SELECT id FROM searchEntries WHERE ${conditions.join(' AND ')}
+      ORDER BY createdAt DESC, id DESC LIMIT ?)`,
+    [...sortedTerms, maxCount],
   );
-  return { highlightIds: JSON.parse(row?.idsJson ?? '[]'), totalCount: row?.totalCount ?? 0 };
+  return rows.map(({ id }) => id);
 }

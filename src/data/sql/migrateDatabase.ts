@@ -28,10 +28,11 @@ const MIGRATIONS = [
     'CREATE INDEX highlightsByBook ON highlights (bookId)',
     'CREATE INDEX highlightsByCapture ON highlights (captureId)',
     `CREATE TABLE searchEntries (
-      id TEXT PRIMARY KEY REFERENCES highlights (id) ON DELETE CASCADE,
+      id TEXT NOT NULL UNIQUE REFERENCES highlights (id) ON DELETE CASCADE,
       createdAt INTEGER NOT NULL,
-      searchText TEXT NOT NULL
-    ) STRICT`,
+      searchText TEXT NOT NULL,
+      PRIMARY KEY (createdAt, id)
+    ) STRICT, WITHOUT ROWID`,
   ],
 ];
 

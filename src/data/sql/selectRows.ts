@@ -1,8 +1,9 @@
 import type { SqlConnection, SqlValue } from '@/services/SqlConnection';
 
 /**
- * Returns `columns` of the rows of `source`, the text after FROM, in no particular order. The rows
- * leave SQLite as one JSON string, which is much faster than a driver call for each value.
+ * Returns `columns` of the rows of `source`, the text after FROM, in the order of a subquery if it
+ * has one. Each column leaves SQLite as one JSON array, which is much faster than a driver call
+ * for each value.
  */
 export async function selectRows<Row>(
   connection: SqlConnection,
@@ -10,10 +11,16 @@ export async function selectRows<Row>(
   source: string,
   parameters: SqlValue[] = [],
 ): Promise<Row[]> {
-  const members = columns.map((column) => `'${column}', ${column}`).join(', ');
-  const results = await connection.execute<{ json: string }>(
-    `SELECT json_group_array(json_object(${members})) AS json FROM ${source}`,
+  const arrays = columns.map((column) => `json_group_array(${column}) AS ${column}`);
+  const [result = {}] = await connection.execute<Record<string, string>>(
+    `SELECT ${arrays.join(', ')} FROM ${source}`,
     parameters,
   );
-  return results.flatMap(({ json }) => JSON.parse(json) as Row[]);
+  const rows: Record<string, SqlValue>[] = [];
+  for (const [column, json] of Object.entries(result)) {
+    (JSON.parse(json) as SqlValue[]).forEach((value, index) => {
+      (rows[index] ??= {})[column] = value;
+    });
+  }
+  return rows as Row[];
 }

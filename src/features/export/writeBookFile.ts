@@ -1,4 +1,4 @@
-import { AppError } from '@/lib/errors';
+import { createBookNotFoundError } from '@/data/notFoundErrors';
 import { TimeSlicer } from '@/lib/TimeSlicer';
 import type { ExportedFile } from '@/services/Exporter';
 import { writeCacheFile } from '@/services/writeCacheFile';
@@ -16,7 +16,7 @@ export async function writeBookFile(
 ): Promise<ExportedFile> {
   const books = await listNamedBooks(dependencies.repository);
   const book = books.find(({ id }) => id === bookId);
-  if (book === undefined) throw new AppError('bookNotFound', `No book has the id ${bookId}.`);
+  if (book === undefined) throw createBookNotFoundError(bookId);
 
   const slicer = new TimeSlicer();
   const bytes = await encodeBookMarkdown(dependencies.repository, book, options, slicer);

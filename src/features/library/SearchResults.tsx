@@ -9,7 +9,7 @@ import { Icon } from '@/components/Icon';
 import { listDefaults } from '@/components/listDefaults';
 import { QueryFallback } from '@/components/QueryFallback';
 import { TerminalMessage } from '@/components/TerminalMessage';
-import type { BookSummary } from '@/data/LibraryRepository';
+import { MAX_COUNTED_MATCHES, type BookSummary } from '@/data/LibraryRepository';
 import { useHighlightSearchQuery } from '@/data/queries/search';
 import type { Highlight } from '@/data/schemas';
 import { parseSearchTerms } from '@/lib/searchTerms';
@@ -49,7 +49,8 @@ export function SearchResults(props: SearchResultsProps) {
     for (const book of matchingBooks) items.push({ type: 'book', key: `book-${book.id}`, book });
   }
   if (totalCount > 0) {
-    const label = t('search.highlights', { total: totalCount });
+    const caption = t('search.highlights', { total: Math.min(totalCount, MAX_COUNTED_MATCHES) });
+    const label = totalCount > MAX_COUNTED_MATCHES ? `${caption}+` : caption;
     items.push({ type: 'caption', key: 'highlights', label });
     for (const highlight of highlights) {
       items.push({ type: 'highlight', key: `highlight-${highlight.id}`, highlight });

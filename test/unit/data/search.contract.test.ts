@@ -1,6 +1,11 @@
 import type { LibraryRepository } from '@/data/LibraryRepository';
 
-import { buildHighlight, buildHighlightInput, getIds } from '../../support/records';
+import {
+  buildHighlight,
+  buildHighlightInput,
+  buildHighlights,
+  getIds,
+} from '../../support/records';
 import { REPOSITORY_FACTORIES, seedLibrary } from './support/repositories';
 
 describe.each(REPOSITORY_FACTORIES)('%s', (_name, openRepository) => {
@@ -13,6 +18,20 @@ describe.each(REPOSITORY_FACTORIES)('%s', (_name, openRepository) => {
   async function findIds(query: string): Promise<string[]> {
     return getIds((await repository.searchHighlights(query, 0, 10)).highlights);
   }
+
+  describe('with 1,200 matches', () => {
+    beforeEach(() => seedLibrary(repository, buildHighlights(1_200, { text: 'Walden pond.' })));
+
+    test('stops counting above 1,000', async () => {
+      expect((await repository.searchHighlights('pond', 0, 10)).totalCount).toBe(1_001);
+    });
+
+    test('reaches the last page', async () => {
+      const { highlights, totalCount } = await repository.searchHighlights('pond', 1_195, 10);
+
+      expect([highlights.length, totalCount]).toEqual([5, 1_200]);
+    });
+  });
 
   test.each([
     ['cafe', 'café'],
