@@ -34,12 +34,6 @@ textarea {
   overflow: clip !important;
 }
 
-/* A covered screen keeps its layout on a phone. Without one, FlashList would mount every row. */
-[aria-hidden='true'][style*='display: none'] {
-  display: flex !important;
-  visibility: hidden;
-}
-
 /* A phone keeps a covered screen laid out, and so its lists' sizes and scroll offsets. */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;

@@ -17,10 +17,14 @@ async function doubleTap(page: Page, control: Locator) {
 
 test.beforeEach(({ preview }) => preview.launchApp());
 
-test('a double tap on a book does not open the highlight below it', async ({ page }) => {
-  await doubleTap(page, getButton(page, /^Walden,/));
+test('a double tap on Save does not press the button of the screen below', async ({ page }) => {
+  await openBook(page, 'Walden');
+  await getButton(page, /The mass of men/).click();
 
-  await expect(getButton(page, 'Scan into this book')).toBeVisible();
+  await doubleTap(page, getButton(page, 'Save'));
+
+  await getButton(page, 'Edit book').click();
+  await expect(page.getByRole('textbox', { name: 'Title' })).toBeVisible();
 });
 
 test('a double tap on New book leaves its sheet open', async ({ page }) => {
