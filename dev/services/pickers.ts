@@ -1,10 +1,8 @@
-import { AppError } from '@/lib/errors';
+import { BackupTooLargeError } from '@/lib/errors';
 import type { PickerService } from '@/services/PickerService';
 
 import { chooseFile } from '../chooseFile';
 import { createTemporaryFile } from './files';
-
-const BYTES_PER_MEGABYTE = 1_000_000;
 
 export const pickers: PickerService = {
   async pickPhoto() {
@@ -14,11 +12,7 @@ export const pickers: PickerService = {
   async pickDocument(maxByteCount) {
     const file = await chooseFile('*/*');
     if (!file) return null;
-    if (file.size > maxByteCount) {
-      throw new AppError('backupTooLarge', `${file.size} bytes exceed the limit ${maxByteCount}.`, {
-        limitMegabytes: maxByteCount / BYTES_PER_MEGABYTE,
-      });
-    }
+    if (file.size > maxByteCount) throw new BackupTooLargeError(file.size, maxByteCount);
     return { uri: createTemporaryFile(file), byteCount: file.size };
   },
 };

@@ -37,3 +37,13 @@ export class DuplicateBookError extends AppError {
     super('duplicateBook', `Book ${existingBookId} already has this title and author.`);
   }
 }
+
+const BYTES_PER_MEGABYTE = 1_000_000;
+
+export class BackupTooLargeError extends AppError {
+  constructor(byteCount: number, maxByteCount: number) {
+    super('backupTooLarge', `byteCount ${byteCount} is above ${maxByteCount}.`, {
+      limitMegabytes: maxByteCount / BYTES_PER_MEGABYTE,
+    });
+  }
+}

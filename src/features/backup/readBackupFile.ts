@@ -1,12 +1,12 @@
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 
 import type { LibrarySnapshot, ProgressListener } from '@/data/LibraryRepository';
-import { AppError } from '@/lib/errors';
+import { AppError, BackupTooLargeError } from '@/lib/errors';
 import { TimeSlicer } from '@/lib/TimeSlicer';
 import type { FileService } from '@/services/FileService';
 import type { PickedDocument } from '@/services/PickerService';
 
-import { MAX_BACKUP_BYTE_COUNT, MAX_BACKUP_MEGABYTES } from './backupFormat';
+import { MAX_BACKUP_BYTE_COUNT } from './backupFormat';
 import { parseBackup } from './parseBackup';
 
 const CHUNK_BYTE_COUNT = 128 * 1024;
@@ -67,8 +67,7 @@ export async function readBackupFile(
   onProgress: ProgressListener,
 ): Promise<LibrarySnapshot> {
   if (document.byteCount > MAX_BACKUP_BYTE_COUNT) {
-    const message = `byteCount ${document.byteCount} is above ${MAX_BACKUP_BYTE_COUNT}.`;
-    throw new AppError('backupTooLarge', message, { limitMegabytes: MAX_BACKUP_MEGABYTES });
+    throw new BackupTooLargeError(document.byteCount, MAX_BACKUP_BYTE_COUNT);
   }
   const text = await readText(files, document, (fraction) => onProgress(fraction * READ_SHARE));
   return parseBackup(text, (fraction) => onProgress(READ_SHARE + fraction * (1 - READ_SHARE)));

@@ -4,7 +4,7 @@ import type {
   NonEmptyArray,
 } from '@react-native-documents/picker';
 
-import { AppError } from '@/lib/errors';
+import { AppError, BackupTooLargeError } from '@/lib/errors';
 import type { PickedDocument } from '@/services/PickerService';
 
 import type { FileSystem } from '../files/FileSystem';
@@ -18,14 +18,6 @@ interface Libraries {
   keepLocalCopy: typeof keepLocalCopy;
 }
 
-const BYTES_PER_MEGABYTE = 1_000_000;
-
-function createTooLargeError(byteCount: number, maxByteCount: number): AppError {
-  return new AppError('backupTooLarge', `The file has ${byteCount} bytes, over ${maxByteCount}.`, {
-    limitMegabytes: maxByteCount / BYTES_PER_MEGABYTE,
-  });
-}
-
 export async function pickDocument(
   { fileSystem, pick, keepLocalCopy }: Libraries,
   maxByteCount: number,
@@ -36,7 +28,7 @@ export async function pickDocument(
   if (!documents) return null;
 
   const [{ uri: sourceUri, size }] = documents;
-  if (size !== null && size > maxByteCount) throw createTooLargeError(size, maxByteCount);
+  if (size !== null && size > maxByteCount) throw new BackupTooLargeError(size, maxByteCount);
   // On Android, `keepLocalCopy` fails on an empty file.
   if (size === 0) throw new AppError('backupMalformed', 'The file is empty.');
 
@@ -53,7 +45,7 @@ export async function pickDocument(
   const { size: byteCount } = await fileSystem.stat(toFilePath(uri));
   if (byteCount > maxByteCount) {
     await fileSystem.unlink(toFilePath(uri));
-    throw createTooLargeError(byteCount, maxByteCount);
+    throw new BackupTooLargeError(byteCount, maxByteCount);
   }
   return { uri, byteCount };
 }
