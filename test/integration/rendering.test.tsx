@@ -1,6 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { pressControl, selectRange, typeText } from './support/actions';
+import { recordCommit } from './support/app';
 import { device, seedSettings } from './support/device';
 import { launchLibrary, launchOcrResult } from './support/flows';
 import { SIMPLIFY } from './support/library';
@@ -36,6 +37,15 @@ test('a keystroke in search renders only the field', async () => {
   expect(labels).toEqual([SEARCH_LABEL, 'Clear search']);
 });
 
+test('a keystroke in search is one commit', async () => {
+  await launchLibrary([SIMPLIFY]);
+  recordCommit.mockClear();
+
+  await fireEventAsync.changeText(getField(SEARCH_LABEL), 's');
+
+  expect(recordCommit).toHaveBeenCalledTimes(1);
+});
+
 test('keystrokes without a pause run one search', async () => {
   await launchLibrary([SIMPLIFY]);
   const executeSpy = jest.spyOn(device.sqlConnection, 'execute');
@@ -68,8 +78,11 @@ describe('in drag mode', () => {
 
   test('a moving handle renders nothing', async () => {
     await selectRange(0, 6);
+    recordCommit.mockClear();
 
-    expect(await listRenderedControls(() => selectRange(0, 20))).toEqual([]);
+    await selectRange(0, 20);
+
+    expect(recordCommit).not.toHaveBeenCalled();
   });
 });
 

@@ -1,12 +1,20 @@
 import { renderAsync, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
 
 import { App } from '@/App';
 
 import { device } from './device';
 import { settleApp } from './time';
 
+/** React's Profiler calls this once for each commit anywhere in the app. */
+export const recordCommit = jest.fn();
+
 export async function launchApp() {
-  await renderAsync(<App services={device} />);
+  await renderAsync(
+    <Profiler id="app" onRender={recordCommit}>
+      <App services={device} />
+    </Profiler>,
+  );
   await settleApp();
 }
 
