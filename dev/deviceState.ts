@@ -11,7 +11,7 @@ const deviceStateSchema = z.object({
   disk: z.enum(['ok', 'full']).catch('ok'),
   recognition: z.enum(['ok', 'fails']).catch('ok'),
   share: z.enum(['ok', 'unavailable']).catch('ok'),
-  database: z.enum(['ok', 'unopenable', 'newer']).catch('ok'),
+  database: z.enum(['ok', 'slow', 'unopenable', 'newer']).catch('ok'),
   /** Replaces the stored data at launch, and then removes itself from the URL. */
   library: z.enum(['sample', 'empty']).optional().catch(undefined),
 });

@@ -82,7 +82,12 @@ export function DeviceControls() {
       <StateSelect
         name="database"
         label="Database"
-        options={{ ok: 'Working', unopenable: 'Cannot be opened', newer: 'From a newer version' }}
+        options={{
+          ok: 'Working',
+          slow: 'Slow',
+          unopenable: 'Cannot be opened',
+          newer: 'From a newer version',
+        }}
       />
     </section>
   );

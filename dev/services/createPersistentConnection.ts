@@ -5,6 +5,7 @@ import { createWasmConnection } from './createWasmConnection';
 import { loadDatabase, sqlite, storeDatabase } from './databaseStorage';
 
 const FUTURE_SCHEMA_VERSION = 1000;
+const SLOW_MS = 2000;
 
 function createSqliteError(resultCode: number): Error {
   return new Error(sqlite.capi.sqlite3_errstr(resultCode));
@@ -20,6 +21,7 @@ export async function createPersistentConnection(): Promise<SqlConnection> {
   return {
     async execute<Row>(sql: string, parameters?: SqlValue[]) {
       const state = getDeviceState();
+      if (state.database === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_MS));
       if (state.database === 'unopenable') throw createSqliteError(sqlite.capi.SQLITE_CANTOPEN);
       // `PRAGMA max_page_count` would let a write succeed while it fits in an existing page.
       if (state.disk === 'full' && /^\s*(INSERT|UPDATE|DELETE)\b/i.test(sql)) {

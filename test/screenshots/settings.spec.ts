@@ -56,6 +56,11 @@ test('failures', async ({ app, page, preview }) => {
   await app.saveScreenshot('database-newer');
   await app.launch();
   await page.getByTestId('book-row').first().waitFor();
+  await preview.setDeviceState({ database: 'slow' });
+  await app.openBook('Walden');
+  await app.saveScreenshot('query-loading');
+  await app.launch();
+  await page.getByTestId('book-row').first().waitFor();
   await preview.setDeviceState({ database: 'unopenable' });
   await app.openBook('Walden');
   await app.saveScreenshot('query-failed');

@@ -17,6 +17,8 @@ import { getActiveCapture } from './selectors';
 import { useSavedHighlightUpdates } from './useSavedHighlightUpdates';
 
 const PAGE_FIELD_WIDTH = 92;
+/** A larger legend would cover the number. */
+const MAX_LEGEND_FONT_SCALE = 1.3;
 
 interface CaptureDetailsProps {
   openBookPicker: OpenBookPicker;
@@ -62,7 +64,13 @@ export function CaptureDetails({ openBookPicker, onOpenPhoto }: CaptureDetailsPr
             isInvalid={isInvalid}
           />
           {isDetected && (
-            <AppText preset="small" color="noteText" aria-hidden style={styles.detectedLabel}>
+            <AppText
+              preset="small"
+              color="noteText"
+              aria-hidden
+              maxFontSizeMultiplier={MAX_LEGEND_FONT_SCALE}
+              style={styles.detectedLabel}
+            >
               {t('result.pageDetected')}
             </AppText>
           )}
