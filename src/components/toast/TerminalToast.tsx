@@ -26,7 +26,7 @@ export function TerminalToast({ toast, durationMs }: { toast: ToastMessage; dura
         <View accessible role="alert" style={styles.text}>
           <AppText preset="button" color={color}>{`> ${title}`}</AppText>
           {detail && (
-            <AppText preset="metadata" color="text" numberOfLines={isError ? undefined : 2}>
+            <AppText preset="metadata" color="text">
               {detail}
             </AppText>
           )}
