@@ -4,6 +4,7 @@ import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 
 import type { Highlight } from '@/data/schemas';
+import { formatPage } from '@/i18n/formatPage';
 import { useDateFormatter } from '@/i18n/useDateFormatter';
 import { spacing } from '@/theme/layout';
 import { surfaces } from '@/theme/surfaces';
@@ -23,7 +24,7 @@ export function HighlightCard({ highlight, onPress, ...props }: HighlightCardPro
   const { t } = useTranslation();
   const { formatDay } = useDateFormatter();
   const { page, kind, text, note, createdAt } = highlight;
-  const pageLabel = page !== null && t('common.page', { page });
+  const pageLabel = formatPage(t, page);
   const kindLabel = kind === 'page' && t('highlight.fullPage');
   const dateLabel = formatDay(createdAt);
 

@@ -1,3 +1,4 @@
+import { countHighlights } from '@/data/countHighlights';
 import type { LibraryRepository, ProgressListener } from '@/data/LibraryRepository';
 import { bookSchema, highlightSchema } from '@/data/schemas';
 import { AppError } from '@/lib/errors';
@@ -58,7 +59,7 @@ async function writeLibrary(
   ],
   "highlights": [`);
 
-  const totalCount = books.reduce((total, book) => total + book.highlightCount, 0);
+  const totalCount = countHighlights(books);
   let writtenCount = 0;
   for (const book of books) {
     const highlights = await repository.listHighlights(book.id);

@@ -1,3 +1,4 @@
+import { countHighlights } from '@/data/countHighlights';
 import type { ProgressListener } from '@/data/LibraryRepository';
 import { formatIsoDate } from '@/lib/formatIsoDate';
 import { TimeSlicer } from '@/lib/TimeSlicer';
@@ -23,7 +24,7 @@ export async function writeLibraryArchive(
   const { repository, files } = dependencies;
   const slicer = new TimeSlicer();
   const books = (await listNamedBooks(repository)).filter((book) => book.highlightCount > 0);
-  const totalCount = books.reduce((total, book) => total + book.highlightCount, 0);
+  const totalCount = countHighlights(books);
 
   async function writeEntries(appendBytes: AppendBytes): Promise<void> {
     await slicer.yieldIfDue();

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/IconButton';
 import { useBookQuery } from '@/data/queries/books';
 import { pageFieldSchema } from '@/data/schemas';
+import { formatPage } from '@/i18n/formatPage';
 import { useServices } from '@/services/Services';
 import { useMessages } from '@/state/useMessages';
 
@@ -19,8 +20,7 @@ export function CopyButton({ values }: Pick<HighlightForm, 'values'>) {
 
   async function copyCitation() {
     if (!book) return;
-    const page = pageFieldSchema.safeParse(values.page).data;
-    const pageLabel = page ? t('common.page', { page }) : null;
+    const pageLabel = formatPage(t, pageFieldSchema.safeParse(values.page).data ?? null);
     try {
       await clipboard.copyText(buildCitation(values.text.trim(), book, pageLabel));
       showToast({ title: t('highlight.copied') });

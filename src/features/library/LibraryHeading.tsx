@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { ScreenHeading } from '@/components/ScreenHeading';
+import { countHighlights } from '@/data/countHighlights';
 import type { BookSummary } from '@/data/LibraryRepository';
 import { formatLibraryCounts } from '@/i18n/formatLibraryCounts';
 import { APP_NAME } from '@/lib/appInfo';
 
 export function LibraryHeading({ books }: { books: BookSummary[] }) {
   const { t } = useTranslation();
-  const highlightCount = books.reduce((sum, book) => sum + book.highlightCount, 0);
+  const highlightCount = countHighlights(books);
 
   return (
     <ScreenHeading

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { MarkedText } from '@/components/MarkedText';
 import { NoteLine } from '@/components/NoteLine';
 import type { Highlight } from '@/data/schemas';
+import { formatPage } from '@/i18n/formatPage';
 import { spacing } from '@/theme/layout';
 import { surfaces } from '@/theme/surfaces';
 
@@ -25,7 +26,7 @@ export const SearchHitCard = memo(function SearchHitCard(props: SearchHitCardPro
   const { t } = useTranslation();
   const excerpt = buildSearchExcerpt(highlight.text, terms) ?? highlight.text;
   const noteExcerpt = buildSearchExcerpt(highlight.note, terms);
-  const pageLabel = highlight.page !== null && t('common.page', { page: highlight.page });
+  const pageLabel = formatPage(t, highlight.page);
 
   return (
     <Pressable

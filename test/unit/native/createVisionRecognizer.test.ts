@@ -14,7 +14,7 @@ function createLine(text: string, top: number): VisionLine {
   };
 }
 
-function recognize(result: Partial<VisionResult>) {
+function recognizeResult(result: Partial<VisionResult>) {
   const defaults = { pixelWidth: 1000, pixelHeight: 2000, exifOrientation: 1, lines: [] };
   const recognizeLines = async () => ({ ...defaults, ...result });
   return createVisionRecognizer({ recognizeLines }).recognizeText(IMAGE_URI);
@@ -29,7 +29,7 @@ test('converts the corners of a tilted line to pixels from the top left', async 
     bottomLeft: { x: 0.09, y: 0.88 },
   };
 
-  const { blocks } = await recognize({ lines: [line] });
+  const { blocks } = await recognizeResult({ lines: [line] });
 
   expect(blocks[0]?.lines).toEqual([
     {
@@ -46,24 +46,30 @@ test('converts the corners of a tilted line to pixels from the top left', async 
 });
 
 test.each([1, 2, 3, 4])('keeps the size for EXIF orientation %i', async (exifOrientation) => {
-  expect(await recognize({ exifOrientation })).toEqual({ width: 1000, height: 2000, blocks: [] });
+  expect(await recognizeResult({ exifOrientation })).toEqual({
+    width: 1000,
+    height: 2000,
+    blocks: [],
+  });
 });
 
 test.each([5, 6, 7, 8])(
   'scales by the swapped size for orientation %i',
   async (exifOrientation) => {
-    expect(await recognize({ exifOrientation, lines: [createLine('a', 0.9)] })).toMatchObject({
-      width: 2000,
-      height: 1000,
-      blocks: [{ lines: [{ frame: { left: 200, top: 100, width: 1600, height: 20 } }] }],
-    });
+    expect(await recognizeResult({ exifOrientation, lines: [createLine('a', 0.9)] })).toMatchObject(
+      {
+        width: 2000,
+        height: 1000,
+        blocks: [{ lines: [{ frame: { left: 200, top: 100, width: 1600, height: 20 } }] }],
+      },
+    );
   },
 );
 
 test('groups adjacent lines into a block', async () => {
   const lines = [0.9, 0.875, 0.85, 0.5].map((top, index) => createLine(`line ${index}`, top));
 
-  const { blocks } = await recognize({ lines });
+  const { blocks } = await recognizeResult({ lines });
 
   expect(blocks.map((block) => block.lines.length)).toEqual([3, 1]);
 });
